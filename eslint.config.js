@@ -1,0 +1,73 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TESTS = ['test/**', '**/*.test.{ts,tsx}'];
+const CORE = ['src/{geo,hazards,roads,ahead,watch,sources,storage,feedback,i18n}/**', 'src/services.ts'];
+
+const standIns = {
+  regex: '^\\.\\.?/(.*/)?(dev|test|bench|tools)/',
+  message: 'The app ships without tooling.',
+};
+const migrator = { regex: '^kysely/migration', message: 'Hermes rejects its dynamic import.' };
+const userInterface = {
+  regex: '^(@?expo|@?react|@xstate/react|@tanstack/react)|/(screens|phone|app)/',
+  message: 'The core runs with no screen mounted, so it imports neither React nor Expo.',
+};
+const node = { regex: '^node:', message: 'A phone has no Node modules.' };
+const push = {
+  regex: '^expo-notifications$',
+  importNamePattern: 'Push|Topic|AutoServerRegistration',
+  message: 'The app never registers for push.',
+};
+const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
+
+const NO_CLOCK = 'Time arrives with fixes and ticks: JS timers freeze on a locked Android phone.';
+
+export default defineConfig(
+  globalIgnores(['**/dist/', '**/.expo/', 'ios/', 'android/', '**/expo-env.d.ts']),
+  expo,
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    extends: [typescript.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'max-params': ['error', 4],
+    },
+  },
+  {
+    files: ['src/**', 'modules/**', 'index.tsx'],
+    ignores: TESTS,
+    rules: forbidImports(standIns, migrator, node, push),
+  },
+  {
+    files: CORE,
+    ignores: TESTS,
+    rules: {
+      ...forbidImports(standIns, migrator, node, userInterface),
+      'no-console': 'error',
+      'no-restricted-globals': [
+        'error',
+        ...['setTimeout', 'setInterval', 'setImmediate', 'requestAnimationFrame', 'performance'].map(
+          (name) => ({
+            name,
+            message: NO_CLOCK,
+          }),
+        ),
+        { name: 'fetch', message: 'The entry hands HTTP in.' },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'MemberExpression[object.name=/^(Date|DateTime)$/][property.name="now"]',
+          'MemberExpression[object.name="AbortSignal"][property.name="timeout"]',
+          'NewExpression[callee.name="Date"][arguments.length=0]',
+          'Property[key.name="after"]',
+        ].map((selector) => ({ selector, message: NO_CLOCK })),
+      ],
+    },
+  },
+);
