@@ -1,0 +1,1 @@
+export const screensEn = { appName: 'Road Safety Voice Alert' };

@@ -1,0 +1,45 @@
+import type { Sighting } from '../ahead/outlook.ts';
+import type { Language } from '../i18n/language.ts';
+import { translations } from '../i18n/translations.ts';
+import type { Notice, Phrase } from './watch.ts';
+
+export type Inaudible = 'noVoice' | 'voiceFailed' | 'volumeLow';
+
+/** No finer than a driver can use. */
+function roundedM(distanceM: number): number {
+  const stepM = distanceM < 200 ? 50 : 100;
+  return Math.round(distanceM / stepM) * stepM;
+}
+
+function warningText({ hazard: { type, evidence }, distanceM }: Sighting, language: Language): string {
+  const t = translations.getFixedT(language, 'speech');
+  if (evidence.kind === 'official')
+    return t('official', { issuer: evidence.issuer, label: evidence.label[language] });
+  let what: string;
+  if (evidence.kind === 'station') what = t('atStation', { station: evidence.stationName });
+  else if (evidence.kind === 'bridge') what = t('onBridge');
+  else what = t(`hazard.${type}.${evidence.kind}`);
+
+  const metres = roundedM(distanceM);
+  if (metres === 0) return t('here', { what });
+  if (metres < 1000) return t('inMetres', { what, metres });
+  return metres === 1000
+    ? t('inOneKilometre', { what })
+    : t('inKilometres', { what, kilometres: metres / 1000 });
+}
+
+export const warningPhrase = (sighting: Sighting, language: Language): Phrase => ({
+  kind: 'warning',
+  text: warningText(sighting, language),
+  hazard: sighting.hazard,
+  distanceM: sighting.distanceM,
+});
+
+export const noticePhrase = (notice: Notice, language: Language): Phrase => ({
+  kind: 'notice',
+  text: translations.getFixedT(language, 'speech')(`notice.${notice}`),
+  notice,
+});
+
+export const inaudibleText = (reason: Inaudible, language: Language): string =>
+  translations.getFixedT(language, 'speech')(`inaudible.${reason}`);
