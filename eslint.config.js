@@ -70,4 +70,9 @@ export default defineConfig(
       ],
     },
   },
+  // Feedback is sent only from a screen, where timers run.
+  {
+    files: ['src/feedback/http-sender.ts'],
+    rules: { 'no-restricted-globals': 'off', 'no-restricted-syntax': 'off' },
+  },
 );
