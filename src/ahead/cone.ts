@@ -1,0 +1,56 @@
+import { minBy } from 'es-toolkit';
+import { angleBetweenDeg, bearingDeg, boxAround, distanceM, rulerAt, type LonLat } from '../geo/geometry.ts';
+import type { Hazard } from '../hazards/hazard.ts';
+import { bearingsNear } from './lines.ts';
+import { oncePer } from './once-per.ts';
+import { piecesIn, type Stretch } from './outline.ts';
+import type { Sighting } from './outlook.ts';
+import * as limits from './thresholds.ts';
+
+interface Car {
+  position: LonLat;
+  courseDeg: number;
+}
+
+const concerns = (hazard: Hazard, headingDeg: number): boolean =>
+  hazard.bearingDeg === null ||
+  angleBetweenDeg(hazard.bearingDeg, headingDeg) <= limits.BEARING_TOLERANCE_DEG;
+
+const entrancesOf = oncePer((stretch: Stretch) =>
+  stretch.coordinates
+    .flatMap((line) => [line, [...line].reverse()])
+    .flatMap((line) => {
+      const [at] = line;
+      return at ? [{ at, leadsDeg: bearingDeg(at, rulerAt(at[1]).along(line, limits.STRETCH_START_M)) }] : [];
+    }),
+);
+
+function sightPoint(hazard: Hazard, point: LonLat, car: Car): Sighting | null {
+  const awayM = distanceM(car.position, point);
+  if (awayM > limits.REACH_M) return null;
+  if (angleBetweenDeg(bearingDeg(car.position, point), car.courseDeg) > limits.CONE_HALF_ANGLE_DEG)
+    return null;
+  return { hazard, distanceM: awayM, meetsAt: point };
+}
+
+function isDrivingAlong(stretch: Stretch, { position, courseDeg }: Car): boolean {
+  return piecesIn(stretch, boxAround(position, limits.ON_STRETCH_M))
+    .flatMap((piece) => bearingsNear(piece, position, limits.ON_STRETCH_M))
+    .map((segmentDeg) => angleBetweenDeg(segmentDeg, courseDeg))
+    .some((angleDeg) => Math.min(angleDeg, 180 - angleDeg) <= limits.ALONG_STRETCH_DEG);
+}
+
+/** Whether a point or a stretch lies ahead, judged by the car's course alone. */
+export function sightInCone(hazard: Hazard, car: Car): Sighting | null {
+  const { geometry } = hazard;
+  if (geometry.type === 'MultiPolygon' || !concerns(hazard, car.courseDeg)) return null;
+  if (geometry.type === 'Point') return sightPoint(hazard, geometry.coordinates, car);
+  if (isDrivingAlong(geometry, car)) return { hazard, distanceM: 0, meetsAt: car.position };
+  const entrances = entrancesOf(geometry).flatMap(({ at, leadsDeg }) => {
+    const sighting = sightPoint(hazard, at, car);
+    return sighting && angleBetweenDeg(bearingDeg(car.position, at), leadsDeg) <= limits.LEADS_AWAY_DEG
+      ? [sighting]
+      : [];
+  });
+  return minBy(entrances, (sighting) => sighting.distanceM) ?? null;
+}
