@@ -9,12 +9,22 @@ export interface FeedbackSender {
   send(body: string): Promise<void>;
 }
 
+/** From a sender: the fault is not this item's, so the next one would fail too. */
+export class ReceiverUnavailableError extends Error {}
+
 export interface FeedbackItem {
   kind: 'warning' | 'missed';
   /** Of the spoken warning or the missed report. */
   id: string;
   /** Exactly what Send will send. */
   body: string;
+}
+
+/** An item that was sent, changed or deleted after its preview counts as neither. */
+export interface SendResult {
+  sent: number;
+  /** These are kept until the tester taps again. */
+  failed: number;
 }
 
 /** A beta tester's answers. Nothing leaves the phone except through `send`. */
@@ -27,8 +37,8 @@ export interface Feedback {
   reportMissed(tripId: string, type: HazardType, occurredAtMs: number): Promise<void>;
   deleteMissed(reportId: string): Promise<void>;
   unsent(trip: TripDetail): FeedbackItem[];
-  /** Tries each item once, and only with Beta-test on. A second call meanwhile sends nothing twice. */
-  send(items: FeedbackItem[]): Promise<{ sent: number; failed: number }>;
+  /** Tries each item at most once, and only with Beta-test on. A second call meanwhile sends nothing twice. */
+  send(items: FeedbackItem[]): Promise<SendResult>;
   /** Everything that has left the phone, newest first. It outlives the trips. */
   sent(): Promise<SentFeedback[]>;
   clearSent(): Promise<void>;
