@@ -21,8 +21,6 @@ export class Lifecycle {
   private readonly driveDetector = new DriveDetector();
   private readonly parts: LifecycleParts;
   private stoppedAtMs = -Infinity;
-  private lastStepAtMs = 0;
-  private wokeAtMs = -Infinity;
 
   constructor(parts: LifecycleParts) {
     this.parts = parts;
@@ -59,12 +57,8 @@ export class Lifecycle {
 
   /** Makes the one transition that is due, if any, so that every state passed through can be seen. */
   advance(data: DataHealth, steadyMs: number): boolean {
-    if (steadyMs - this.lastStepAtMs > limits.WAKE_GAP_MS) this.wokeAtMs = steadyMs;
-    this.lastStepAtMs = steadyMs;
     const { activeTrip } = this;
-    const event = activeTrip
-      ? this.eventOnTrip(activeTrip, data, steadyMs)
-      : this.eventBetweenTrips(steadyMs);
+    const event = activeTrip ? this.eventOnTrip(activeTrip, data) : this.eventBetweenTrips(steadyMs);
     if (event === 'driveDetected') {
       this.beginTrip(event, this.newTrip('auto'), 'started');
     } else if (event === 'stoodStill' && activeTrip) {
@@ -76,8 +70,8 @@ export class Lifecycle {
     return event !== null;
   }
 
-  private eventOnTrip({ journey }: ActiveTrip, data: DataHealth, steadyMs: number): MachineEvent | null {
-    if (journey.hasParked(steadyMs) && steadyMs - this.wokeAtMs >= limits.WAKE_GRACE_MS) return 'stoodStill';
+  private eventOnTrip({ journey }: ActiveTrip, data: DataHealth): MachineEvent | null {
+    if (journey.parked) return 'stoodStill';
     const lacksData = data.condition === 'outOfDate' || data.condition === 'unavailable';
     const cutOff = this.parts.device.online.get() ? data.unreachable && !data.retrying : lacksData;
     if (this.state === 'watching') return cutOff ? 'wentOffline' : null;

@@ -67,6 +67,8 @@ export const SPEED_CHECK_MS = 2 * MINUTE_MS;
 export const STANDING_MPS = kmhToMps(3);
 /** A resting receiver drifts less than this. */
 export const DRIFT_M = 30;
+/** A parked phone that locates itself by masts or Wi-Fi jumps less than this. */
+export const ROUGH_PROGRESS_M = 1500;
 export const AUTO_STOP_MS = 15 * MINUTE_MS;
 /** Nobody enters a garage this fast, so losing GPS above it is a tunnel. */
 export const TUNNEL_MPS = kmhToMps(30);

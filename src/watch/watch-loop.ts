@@ -147,6 +147,7 @@ class WatchLoop implements Watch {
     // With location off, the phone may be anywhere by now.
     if (this.locationMode === 'off' && steadyMs - this.locatedAtMs > limits.WATCHING_REFRESH_MS)
       this.whereabouts = null;
+    lifecycle.activeTrip?.journey.judge(steadyMs);
     this.fetchWhatIsDue(steadyMs);
     const data = this.readDataHealth(steadyMs);
     const status = this.readStatus(data, steadyMs);
@@ -203,10 +204,11 @@ class WatchLoop implements Watch {
     const { device, roadMapDamaged, storageFault } = this.parts;
     const { state, activeTrip, canStart } = this.lifecycle;
     const { voiceHealth } = this.announcer;
-    const gpsLost = activeTrip?.journey.hasLostGps(steadyMs) ?? false;
+    const gpsLost = activeTrip?.journey.gpsLost ?? false;
     // Nobody reads the count on a locked phone.
     const nearby = this.countNearby(device.inFront.get() ? (this.whereabouts?.position ?? null) : null);
-    const seesAll = canStart && !gpsLost && !this.location.failed && !data.refused && !data.incomplete;
+    const seesAll =
+      canStart && !gpsLost && !this.location.failed && !data.refused && !data.retired && !data.incomplete;
     return {
       state: STATES[state].shownAs,
       trip: activeTrip && { id: activeTrip.trip.id, startMode: activeTrip.trip.startMode },

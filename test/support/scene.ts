@@ -164,3 +164,10 @@ export async function openScene({
   if (Object.keys(settings).length > 0) await scene.services.settings.change(settings);
   return scene;
 }
+
+/** A scene in which Start has been pressed. */
+export async function startedScene(options) {
+  const scene = await openScene(options);
+  await scene.start();
+  return scene;
+}
