@@ -25,13 +25,15 @@ const positions = (fewest: number): z.ZodType<LonLat[]> =>
     )
     .transform((points) => points.map(withoutHeight));
 
-function closed(ring: LonLat[]): LonLat[] {
-  const [first, last] = [ring[0]!, ring[ring.length - 1]!];
-  return first[0] === last[0] && first[1] === last[1] ? ring : [...ring, first];
+function closed(points: LonLat[]): LonLat[] {
+  const [first, last] = [points[0]!, points[points.length - 1]!];
+  return first[0] === last[0] && first[1] === last[1] ? points : [...points, first];
 }
 
 const line = positions(2);
-const polygon = z.array(positions(3).transform(closed)).min(1);
+const ring = positions(3).transform(closed);
+/** SMHI's own examples also give a polygon as one bare ring. */
+const polygon = z.union([z.array(ring).min(1), ring.transform((outline) => [outline])]);
 
 const simpleGeometry = z.discriminatedUnion('type', [
   z.object({ type: z.literal('Point'), coordinates: position }),

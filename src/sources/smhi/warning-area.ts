@@ -89,13 +89,11 @@ function readWarningArea(raw: unknown): FeedRecord | null {
 
 /** Level, times and geometry belong to each area of a warning, so an area is a record. */
 export const areasOf = (warning: unknown): unknown[] =>
-  [peek(warning, 'warningAreas')]
-    .flat()
-    .map((warningArea) => ({
-      event: peek(warning, 'event'),
-      descriptions: peek(warning, 'descriptions'),
-      warningArea,
-    }));
+  [peek(warning, 'warningAreas')].flat().map((warningArea) => ({
+    event: peek(warning, 'event'),
+    descriptions: peek(warning, 'descriptions'),
+    warningArea,
+  }));
 
 export const warningAreaFormat: RecordFormat<FeedRecord | null> = {
   idPrefix: ID_PREFIX,

@@ -35,6 +35,10 @@ export const within = (field: string, box: Box): Filter => ({ WITHIN: boxAttribu
 
 export const intersects = (field: string, box: Box): Filter => ({ INTERSECTS: boxAttributes(field, box) });
 
+export const equals = (field: string, value: string): Filter => ({
+  EQ: { '@_name': field, '@_value': value },
+});
+
 export const oneOf = (field: string, values: string[]): Filter => ({
   IN: { '@_name': field, '@_value': values.join(',') },
 });

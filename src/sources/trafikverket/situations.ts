@@ -7,7 +7,7 @@ import type { Feed, FeedRecord } from '../road-data-source.ts';
 import { MIN_LEG_M, STRAIGHT_LINE_DEG } from '../thresholds.ts';
 import { freeText, inessential, joinTexts, peek, providerId } from '../values.ts';
 import type { Ask } from './client.ts';
-import { either, intersects, oneOf, within } from './query.ts';
+import { either, equals, intersects, oneOf, within } from './query.ts';
 import { onSchedule, schedule, type Schedule } from './schedule.ts';
 import { swedishTimeMs } from './swedish-time.ts';
 import { wktGeometry } from './wkt.ts';
@@ -22,6 +22,9 @@ const TYPE_BY_MESSAGE_TYPE = new Map<string, HazardType>([
   ['NonWeatherRelatedRoadConditions', 'slippery'],
 ]);
 
+/** Every field is optional, and an accident without a type is still known by its icon. */
+const ACCIDENT_ICON = 'roadAccident';
+
 /** DATEX II files potholes and missing markings together with oil, mud and loose gravel. */
 const NOT_SLIPPERY = ['roadSurfaceInPoorCondition', 'roadMarkingNotPresent'];
 
@@ -29,11 +32,17 @@ const NOT_SLIPPERY = ['roadSurfaceInPoorCondition', 'roadMarkingNotPresent'];
 const SEVERITY_BY_CODE: Record<number, Hazard['severity']> = { 1: 1, 2: 1, 4: 2, 5: 3 };
 
 /** Enough to tell whether the rest is worth reading. */
-const heading = z.object({
-  MessageTypeValue: z.string(),
-  MessageCodeValue: freeText,
-  Suspended: z.boolean().nullish(),
-});
+const heading = z
+  .object({
+    MessageTypeValue: z.string().optional(),
+    MessageCodeValue: freeText,
+    IconId: freeText,
+    Suspended: z.boolean().nullish(),
+  })
+  .refine(
+    ({ MessageTypeValue, IconId }) => MessageTypeValue ?? IconId === ACCIDENT_ICON,
+    'No MessageTypeValue',
+  );
 
 /** The line if it can be read, since the point may lie far along it. */
 const place = z.union(
@@ -85,7 +94,7 @@ interface Deviation {
 }
 
 function readDeviation(raw: unknown): Deviation | null {
-  const { MessageTypeValue, MessageCodeValue = '', Suspended } = heading.parse(raw);
+  const { MessageTypeValue = 'Accident', MessageCodeValue = '', Suspended } = heading.parse(raw);
   const type = TYPE_BY_MESSAGE_TYPE.get(MessageTypeValue);
   if (!type || Suspended || NOT_SLIPPERY.includes(MessageCodeValue)) return null;
   const wire = details.parse(raw);
@@ -138,7 +147,10 @@ export function situationFeed(ask: Ask): Feed {
           within('Deviation.Geometry.Point.WGS84', box),
           intersects('Deviation.Geometry.Line.WGS84', box),
         ),
-        filter: oneOf('Deviation.MessageTypeValue', [...TYPE_BY_MESSAGE_TYPE.keys()]),
+        filter: either(
+          oneOf('Deviation.MessageTypeValue', [...TYPE_BY_MESSAGE_TYPE.keys()]),
+          equals('Deviation.IconId', ACCIDENT_ICON),
+        ),
         fields: { INCLUDE: ['Deleted', ...FIELDS] },
       };
       const { raws, extent } = await ask(query, signal);
