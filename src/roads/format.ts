@@ -29,8 +29,10 @@ export const EDGE_FLAG = {
   roundabout: 16,
   /** Road numbers follow. Otherwise they are those of the edge before. */
   numbers: 32,
+  /** The step from the end of the edge before to this one's start follows. Otherwise there is none. */
+  jump: 64,
   /** The levels of the two end nodes follow. Otherwise both are 0. */
-  levels: 64,
+  levels: 128,
 } as const;
 
 export const NUMBER_SEPARATOR = ';';

@@ -68,8 +68,13 @@ class TiledRoadPack implements RoadPack {
   /** Null if the tile is not covered or is damaged. */
   private tileAt(column: number, row: number): RoadEdge[] | null {
     return this.tiles.getOrInsertComputed(keyAt(column, row), (tileKey) => {
-      const section = this.directoryOf(blockKeyOf(column, row))[slotOf(column, row)];
-      return section ? readTile(this.bytes, section, tileKey) : null;
+      try {
+        const section = this.directoryOf(blockKeyOf(column, row))[slotOf(column, row)];
+        return section ? readTile(this.bytes, section, tileKey) : null;
+      } catch {
+        // Once in 2³² times, damage leaves the checksum right.
+        return null;
+      }
     });
   }
 

@@ -11,17 +11,20 @@ export function readTile(pack: Uint8Array, section: Section, tileKey: number): R
   const reader = openSection(pack, section, tileKey);
   if (!reader) return null;
 
-  const westX = columnOf(tileKey) * TILE_STEPS;
-  const southY = rowOf(tileKey) * TILE_STEPS;
+  const pen = { x: columnOf(tileKey) * TILE_STEPS, y: rowOf(tileKey) * TILE_STEPS };
   const edges: RoadEdge[] = [];
   let roadNumbers: string[] = [];
   while (reader.pos < reader.length) {
     const id = section.start + reader.pos;
     const flags = reader.readVarint();
     if (flags & EDGE_FLAG.numbers) roadNumbers = reader.readString().split(NUMBER_SEPARATOR).filter(Boolean);
+    if (flags & EDGE_FLAG.jump) {
+      pen.x += reader.readSVarint();
+      pen.y += reader.readSVarint();
+    }
     const fromLevel = flags & EDGE_FLAG.levels ? reader.readVarint() : 0;
     const toLevel = flags & EDGE_FLAG.levels ? reader.readVarint() : 0;
-    const { line, box, fromNode, toNode } = readShape(reader, westX, southY);
+    const { line, box, fromNode, toNode } = readShape(reader, pen);
     edges.push({
       id,
       fromNode: fromNode + fromLevel,
@@ -46,10 +49,10 @@ interface Shape {
   toNode: number;
 }
 
-function readShape(reader: PbfReader, westX: number, southY: number): Shape {
+/** Draws a line from where the pen is, and leaves the pen at its end. */
+function readShape(reader: PbfReader, pen: { x: number; y: number }): Shape {
   const pointCount = reader.readVarint();
-  let x = westX + reader.readVarint();
-  let y = southY + reader.readVarint();
+  let { x, y } = pen;
   const fromNode = nodeAt(x, y);
   const first = positionAt(x, y);
   const line = [first];
@@ -64,5 +67,7 @@ function readShape(reader: PbfReader, westX: number, southY: number): Shape {
     if (point[1] < box[1]) box[1] = point[1];
     else if (point[1] > box[3]) box[3] = point[1];
   }
+  pen.x = x;
+  pen.y = y;
   return { line, box, fromNode, toNode: nodeAt(x, y) };
 }

@@ -1,9 +1,10 @@
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
-import { dirname, join, relative } from 'node:path';
+import { join, relative } from 'node:path';
 import { getSystemErrorMessage, parseArgs } from 'node:util';
 import { buildPack } from './build-pack.ts';
 import type { Extract } from './extract.ts';
+import { checkOsmFile } from './osm-file.ts';
 import { readExtract } from './read-extract.ts';
+import { replaceFile } from './replace-file.ts';
 
 const USAGE = 'Usage: npm run roads -- EXTRACT.osm.pbf... [--out FILE]';
 const BUNDLED_PACK = relative('.', join(import.meta.dirname, '../../assets/roads.pack'));
@@ -19,6 +20,7 @@ async function main(): Promise<void> {
   if (/\.pbf$/i.test(values.out))
     throw new Error(`${values.out}: --out names the pack to write, not an extract`);
 
+  for (const path of paths) await checkOsmFile(path).catch(blame(path));
   const extracts: Extract[] = [];
   for (const path of paths) extracts.push(await readExtract(path, progressOf(path)).catch(blame(path)));
   console.error('Joining the roads and cutting them into tiles');
@@ -38,18 +40,6 @@ function progressOf(path: string): (share: number) => void {
     shownAtMs = performance.now();
     console.error(`Reading ${path}: ${Math.floor(share * 100)} %`);
   };
-}
-
-/** The old file stays until the new one is wholly on disk. */
-async function replaceFile(path: string, bytes: Uint8Array): Promise<void> {
-  const draft = `${path}.${process.pid}.tmp`;
-  await mkdir(dirname(path), { recursive: true });
-  try {
-    await writeFile(draft, bytes, { flush: true });
-    await rename(draft, path);
-  } finally {
-    await rm(draft, { force: true });
-  }
 }
 
 function blame(path: string): (cause: NodeJS.ErrnoException) => never {

@@ -3,16 +3,15 @@ import { PbfWriter } from 'pbf';
 import {
   blockKeyOf,
   checksumOf,
-  EDGE_FLAG,
   FORMAT_VERSION,
   HEADER_KEY,
   MAGIC,
-  NUMBER_SEPARATOR,
   slotOf,
   TILES_PER_BLOCK,
 } from '../../src/roads/format.ts';
-import { columnOf, levelOf, rowOf, TILE_STEPS, xOf, yOf } from '../../src/roads/grid.ts';
-import { endsOf, firstNode, type Road } from './road.ts';
+import { columnOf, rowOf } from '../../src/roads/grid.ts';
+import type { Road } from './road.ts';
+import { writeEdges } from './write-edges.ts';
 
 interface Tile {
   column: number;
@@ -57,42 +56,9 @@ function writeDirectory(blockKey: number, tiles: Tile[]): Uint8Array {
   return writeSection(blockKey, (writer) => entries.forEach((entry) => writer.writeVarint(entry)));
 }
 
-const numbersOf = (edge: Road): string => edge.traits.roadNumbers.join(NUMBER_SEPARATOR);
-
 function writeTile(tileKey: number, edges: Road[]): Uint8Array {
   if (edges.length === 0) return new Uint8Array();
-  return writeSection(tileKey, (writer) => {
-    let previousNumbers = '';
-    for (const edge of sortBy(edges, [numbersOf])) {
-      const { kind, oneWay, bridge, tunnel } = edge.traits;
-      const numbers = numbersOf(edge);
-      const levels = endsOf(edge).map(levelOf);
-      const flags =
-        (kind === 'road' ? 0 : EDGE_FLAG[kind]) |
-        (oneWay ? EDGE_FLAG.oneWay : 0) |
-        (bridge ? EDGE_FLAG.bridge : 0) |
-        (tunnel ? EDGE_FLAG.tunnel : 0) |
-        (numbers === previousNumbers ? 0 : EDGE_FLAG.numbers) |
-        (levels.some(Boolean) ? EDGE_FLAG.levels : 0);
-      writer.writeVarint(flags);
-      if (flags & EDGE_FLAG.numbers) writer.writeString(numbers);
-      if (flags & EDGE_FLAG.levels) for (const level of levels) writer.writeVarint(level);
-      writeShape(writer, edge, tileKey);
-      previousNumbers = numbers;
-    }
-  });
-}
-
-function writeShape(writer: PbfWriter, edge: Road, tileKey: number): void {
-  let previous = firstNode(edge);
-  writer.writeVarint(edge.nodes.length);
-  writer.writeVarint(xOf(previous) - columnOf(tileKey) * TILE_STEPS);
-  writer.writeVarint(yOf(previous) - rowOf(tileKey) * TILE_STEPS);
-  for (const node of edge.nodes.slice(1)) {
-    writer.writeSVarint(xOf(node) - xOf(previous));
-    writer.writeSVarint(yOf(node) - yOf(previous));
-    previous = node;
-  }
+  return writeSection(tileKey, (writer) => writeEdges(writer, edges, tileKey));
 }
 
 function writeSection(key: number, writeContent: (writer: PbfWriter) => void): Uint8Array {
