@@ -12,9 +12,9 @@ const FIELD_BY_ELEMENT = new Map<string, PointField>([
 
 const localName = (name: string): string => name.slice(name.indexOf(':') + 1).toLowerCase();
 
-/** The recorded track; failing that, the route or the waypoints. */
+/** The timed points of the recorded track; failing that, of the route. Waypoints are places, not a drive. */
 function readPoints(text: string): PointText[] {
-  const pointsByElement = new Map<string, PointText[]>(['trkpt', 'rtept', 'wpt'].map((name) => [name, []]));
+  const pointsByElement = new Map<string, PointText[]>(['trkpt', 'rtept'].map((name) => [name, []]));
   let point: PointText | null = null;
   let field: PointField | undefined;
   const parser = sax.parser(true, { trim: true });
@@ -36,14 +36,14 @@ function readPoints(text: string): PointText[] {
     if (pointsByElement.has(localName(name))) point = null;
   };
   parser.write(text).close();
-  return [...pointsByElement.values()].find((points) => points.length > 0) ?? [];
+  const timed = [...pointsByElement.values()].map((points) => points.filter(({ time }) => time));
+  return timed.find((points) => points.length > 0) ?? [];
 }
 
 export function readGpx(text: string): Fix[] {
-  return readPoints(text).flatMap((point) => {
-    if (!point.time) return [];
-    const atMs = parseIsoMs(point.time);
+  return readPoints(text).map((point) => {
+    const atMs = parseIsoMs(point.time ?? '');
     if (Number.isNaN(atMs)) throw badValue(point, 'time', 'an ISO 8601 time');
-    return [toFix(point, atMs)];
+    return toFix(point, atMs);
   });
 }

@@ -52,8 +52,9 @@ export class FeedKeeper {
     this.cache = new RecordCache(stored?.records ?? []);
     this.sync = stored?.sync ?? NEVER_SYNCED;
     this.storedInFull = stored !== null;
-    const ageMs = Math.abs(parts.time.wallMs() - (this.sync.lastFetchAtMs ?? Infinity));
-    this.fetchedAtSteadyMs = parts.time.steadyMs() - ageMs;
+    const ageMs = parts.time.wallMs() - (this.sync.lastFetchAtMs ?? -Infinity);
+    // Data from the future means that the clock has been set back, so it may be of any age.
+    this.fetchedAtSteadyMs = parts.time.steadyMs() - (ageMs < 0 ? Infinity : ageMs);
   }
 
   /** Infinite if the feed was never fetched. */

@@ -45,6 +45,7 @@ class Life {
   /** True time, which no clock jump changes. */
   elapsedMs = 0;
   dataAtMs = -Infinity;
+  setBackSinceDataMs = 0;
   requestsSeen = 0;
 
   constructor(scene) {
@@ -120,10 +121,14 @@ class Life {
 
   jump(deltaMs) {
     this.scene.phone.clock.jumpBy(deltaMs);
+    this.setBackSinceDataMs += Math.max(0, -deltaMs);
   }
 
   async die(forSeconds) {
     this.elapsedMs += forSeconds * 1000;
+    // A new process has only the phone's clock to judge its cache by.
+    this.dataAtMs += this.setBackSinceDataMs;
+    this.setBackSinceDataMs = 0;
     await this.scene.restart(forSeconds);
     this.listen();
   }
@@ -138,7 +143,10 @@ class Life {
       // The scene moves the car a second ahead of each fix. Without fixes, nobody can know that it sped up.
       if (!blind) expect(northOf(phrase.hazard), 'a passed hazard').toBeGreaterThan(northM - 35);
     }
-    if (scene.source.requests.length > this.requestsSeen && !scene.source.fault) this.dataAtMs = elapsedMs;
+    if (scene.source.requests.length > this.requestsSeen && !scene.source.fault) {
+      this.dataAtMs = elapsedMs;
+      this.setBackSinceDataMs = 0;
+    }
     this.requestsSeen = scene.source.requests.length;
     if (scene.phone.voice.behaviour !== 'done') this.graceFromMs = elapsedMs;
     if (!this.tripId || elapsedMs < this.graceFromMs + MINUTE_MS + SLACK_MS) return;
@@ -153,7 +161,9 @@ class Life {
 
   expectTold(told, what) {
     this.noticeCount += 1;
-    if (!told || this.scene.status.problems.length === 0) throw new Error(`Blind without saying so: ${what}`);
+    const { problems, data } = this.scene.status;
+    const shown = problems.length > 0 || data === 'loading';
+    if (!told || !shown) throw new Error(`Blind without saying so: ${what}`);
   }
 
   async expectRecovery() {
