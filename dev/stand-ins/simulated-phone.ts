@@ -52,6 +52,7 @@ class SimulatedLocation implements LocationFeed {
   /** Makes the system refuse to start location updates. */
   refusing = false;
   private readonly listeners: ((fixes: Fix[]) => void)[] = [];
+  private readonly lostListeners: (() => void)[] = [];
 
   setMode(mode: LocationMode): Promise<void> {
     if (this.refusing && mode !== 'off') return Promise.reject(new Error('Location updates were refused.'));
@@ -61,6 +62,16 @@ class SimulatedLocation implements LocationFeed {
 
   onFixes(listener: (fixes: Fix[]) => void): void {
     this.listeners.push(listener);
+  }
+
+  onLost(listener: () => void): void {
+    this.lostListeners.push(listener);
+  }
+
+  /** The system ends the updates. */
+  lose(): void {
+    this.mode = 'off';
+    for (const listener of this.lostListeners) listener();
   }
 
   deliver(fixes: Fix[]): void {

@@ -38,6 +38,8 @@ export interface LocationFeed {
   setMode(mode: LocationMode): Promise<void>;
   /** A batch is in time order, and may be old. */
   onFixes(listener: (fixes: Fix[]) => void): void;
+  /** Updates that were running have ended without being asked to. */
+  onLost(listener: () => void): void;
 }
 
 /** Only `done` means that the phrase played. `busy` is a phone call, or audio refused. */

@@ -29,6 +29,14 @@ export class LocationControl {
     this.location.setMode(mode).then(settle(false), settle(mode !== 'off'));
   }
 
+  /** Updates that had run for a while are simply started again. Ending at once counts as a refusal. */
+  noteLost(steadyMs: number): void {
+    if (!this.asked || this.asked.mode === 'off') return;
+    if (steadyMs - this.asked.atMs < LOCATION_RETRY_MS) this.failed = true;
+    else this.askAgain();
+    this.wake();
+  }
+
   /** For when something has changed that the system may have ended or refused updates over. */
   askAgain(): void {
     this.asked = null;

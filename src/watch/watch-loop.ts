@@ -86,8 +86,14 @@ class WatchLoop implements Watch {
     whenChanged(device.language);
     whenChanged(device.permissions.state, () => this.location.askAgain());
     whenChanged(device.online, (online) => online && this.roadData.networkReturned());
-    whenChanged(device.inFront, (inFront) => inFront && this.announcer.voiceHealth.check());
+    whenChanged(device.inFront, (inFront) => {
+      if (!inFront) return;
+      this.announcer.voiceHealth.check();
+      // Android lets location start only while the app is in front.
+      if (this.location.failed) this.location.askAgain();
+    });
     device.clock.onTick(this.step);
+    device.location.onLost(() => this.location.noteLost(this.time.steadyMs()));
     device.location.onFixes((fixes) => this.takeFixes(fixes));
     this.step();
   }

@@ -203,6 +203,15 @@ describe('a missing position', () => {
     expect(scene.heard).toEqual(['The app cannot use your location. No warnings until that is fixed.']);
   });
 
+  it('is mended without a word when updates end and can be started again', async () => {
+    const scene = await startedScene({ hazards: [hazard('accident', 3000)] });
+    await scene.driveTo(1000);
+    scene.phone.location.lose();
+    await scene.wait(0);
+    await scene.driveTo(3000);
+    expect(scene.heard).toEqual(['Accident in 1.5 kilometres.']);
+  });
+
   it('is told when the system refuses location, which is then tried again', async () => {
     const scene = await openScene();
     scene.phone.location.refusing = true;
