@@ -6,15 +6,22 @@ import { gridPointAt } from './road.ts';
 /** Reads a file twice, ways and then nodes: a country has too many nodes to keep until its ways come. */
 export async function readExtract(path: string, onProgress: (share: number) => void): Promise<Extract> {
   const ways = new WayCollector();
+  let unreadNodes = 0;
   for await (const block of readOsmBlocks(path, (share) => onProgress(share / 2))) {
-    for (const element of block)
-      if (element.type === 'way' && element.tags) ways.add(element.tags, element.refs);
+    for (const element of block) {
+      if (element.type === 'node') unreadNodes++;
+      else if (element.type === 'way' && element.tags) ways.add(element.tags, element.refs);
+    }
   }
 
   const nodes = new NodeTable(ways.neededNodeIds());
   for await (const block of readOsmBlocks(path, (share) => onProgress((1 + share) / 2))) {
-    for (const element of block)
-      if (element.type === 'node') nodes.offer(element.id, element.lon, element.lat);
+    for (const element of block) {
+      if (element.type !== 'node') continue;
+      nodes.offer(element.id, element.lon, element.lat);
+      unreadNodes--;
+    }
+    if (unreadNodes === 0) break;
   }
 
   const extract = ways.toExtract((id) => nodes.gridPointOf(id));
