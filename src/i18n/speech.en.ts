@@ -8,7 +8,7 @@ export const speechEn = {
   },
   atStation: 'Freezing risk at {{station}}',
   onBridge: 'Freezing risk on a bridge',
-  official: '{{issuer}}: {{label}}.',
+  official: '{{issuer}}: {{label}}',
   here: '{{what}} here.',
   inMetres: '{{what}} in {{metres}} metres.',
   inOneKilometre: '{{what}} in 1 kilometre.',

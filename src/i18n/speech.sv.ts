@@ -10,7 +10,7 @@ export const speechSv: typeof speechEn = {
   },
   atStation: 'Frysrisk vid {{station}}',
   onBridge: 'Frysrisk på en bro',
-  official: '{{issuer}}: {{label}}.',
+  official: '{{issuer}}: {{label}}',
   here: '{{what}} här.',
   inMetres: '{{what}} om {{metres}} meter.',
   // Spelt out, because a voice may read the digit as "ett".

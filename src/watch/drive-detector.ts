@@ -9,11 +9,13 @@ export class DriveDetector {
   private restingAt: Motion | null = null;
   private fastRun: { first: Motion; last: Motion } | null = null;
 
-  take(motion: Motion, measuredAtMs: number): void {
+  take(motion: Motion, measuredAtMs: number, inFront: boolean): void {
+    // iOS launches the app in the background only because the phone has moved.
+    const wokenByMoving = !this.restingAt && !inFront;
     const fast = (motion.speedMps ?? 0) > limits.DRIVING_MPS;
     const restingAt = (this.restingAt ??= motion);
     const errorM = (restingAt.accuracyM ?? 0) + (motion.accuracyM ?? 0);
-    if (fast || distanceM(restingAt.position, motion.position) - errorM > limits.STIRRED_M) {
+    if (fast || wokenByMoving || distanceM(restingAt.position, motion.position) - errorM > limits.STIRRED_M) {
       this.restingAt = motion;
       this.stirredAtMs = measuredAtMs;
     } else if (motion.usable && !restingAt.usable) {

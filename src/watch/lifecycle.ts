@@ -51,7 +51,7 @@ export class Lifecycle {
   take(motion: Motion, measuredAtMs: number, steadyMs: number): void {
     // A parked phone sleeps, so the fix that wakes it may be the first chance to see that it stood.
     if (this.state === 'heldAfterStop' && this.hasStoodSinceStop(measuredAtMs)) this.send('stoodStill');
-    this.driveDetector.take(motion, measuredAtMs);
+    this.driveDetector.take(motion, measuredAtMs, this.parts.device.inFront.get());
     this.activeTrip?.take(motion, measuredAtMs, steadyMs);
   }
 

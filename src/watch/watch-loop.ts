@@ -94,8 +94,9 @@ class WatchLoop implements Watch {
     });
     device.clock.onTick(this.step);
     device.location.onLost(() => this.location.noteLost(this.time.steadyMs()));
-    device.location.onFixes((fixes) => this.takeFixes(fixes));
+    // Arming comes first, since the fixes that woke the app are handed over on subscribing.
     this.step();
+    device.location.onFixes((fixes) => this.takeFixes(fixes));
   }
 
   readonly start = (mode: 'manual' | 'voice'): void => {

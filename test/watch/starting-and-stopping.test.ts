@@ -72,9 +72,9 @@ describe('starting', () => {
 
   it('looks at the speed for two minutes after moving, then rests again', async () => {
     const scene = await armedScene();
-    scene.phone.inFront.set(false);
     const coarse = { ...UNKNOWN_MOTION, accuracyM: 100 };
     for (const northM of [0, 350]) await scene.drive(0, 1, { ...coarse, position: at(northM) });
+    scene.phone.inFront.set(false);
     expect([scene.phone.location.mode, scene.phone.clock.ticking]).toEqual(['armed', false]);
     await scene.drive(0, 1, { ...coarse, position: at(450) });
     expect([scene.phone.location.mode, scene.phone.clock.ticking]).toEqual(['checkingSpeed', true]);
