@@ -4,7 +4,7 @@ import type { RoadDataSource } from './road-data-source.ts';
 import { createSmhi } from './smhi/smhi.ts';
 import { createTrafikverket } from './trafikverket/trafikverket.ts';
 
-/** An address that is left out is the provider's real one. */
+/** An address that is left out or empty is the provider's real one. */
 export interface SourceSettings {
   fetch: HttpFetch;
   trafikverketKey: string;
@@ -14,7 +14,7 @@ export interface SourceSettings {
 }
 
 export const createSources = (settings: SourceSettings): RoadDataSource[] => [
-  createTrafikverket(settings.fetch, settings.trafikverketKey, settings.trafikverketUrl),
-  createSmhi(settings.fetch, settings.smhiUrl),
-  createFintraffic(settings.fetch, settings.fintrafficUrl),
+  createTrafikverket(settings.fetch, settings.trafikverketKey, settings.trafikverketUrl || undefined),
+  createSmhi(settings.fetch, settings.smhiUrl || undefined),
+  createFintraffic(settings.fetch, settings.fintrafficUrl || undefined),
 ];

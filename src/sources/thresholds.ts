@@ -16,8 +16,8 @@ export const DOUBT_MS = 15 * MINUTE_MS;
 
 // Saving data
 
-/** Trafikverket forgets a deletion after 24 hours, so an older change id could miss one. */
-export const CHANGE_ID_LIFETIME_MS = 12 * HOUR_MS;
+/** How long changes are added to one whole listing. Trafikverket forgets a deletion after 24 hours. */
+export const LISTING_LIFETIME_MS = 6 * HOUR_MS;
 export const STATION_LIST_LIFETIME_MS = DAY_MS;
 
 // Directions

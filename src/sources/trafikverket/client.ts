@@ -82,7 +82,7 @@ export function createClient(fetch: HttpFetch, url: string, key: string): Ask {
     let answer = interpret(reply, query.type.name, key);
     // Should the service turn down our form of box filter, the whole country is dearer but known to work.
     if (reply.status === BAD_REQUEST && answer instanceof SourceError && answer.kind === 'unreadable') {
-      answer = interpret(await post({ ...query, area: {} }, signal), query.type.name, key);
+      answer = interpret(await post({ ...query, area: null }, signal), query.type.name, key);
     }
     if (answer instanceof SourceError) throw answer;
     return answer;

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import XmlBuilder from 'fast-xml-builder';
 import type { Box } from '../../geo/geometry.ts';
 
@@ -7,14 +8,15 @@ export interface ObjectType {
   version: string;
 }
 
-/** Conditions by their element names. Siblings must all hold. */
-export type Filter = Record<string, object>;
+/** In the builder's ordered form. */
+type XmlElement = Record<string, unknown>;
 
 export interface Query {
   type: ObjectType;
-  /** The part of the filter that names the box. */
-  area: Filter;
-  filter?: Filter;
+  /** The condition that names the box. Null asks about the whole country. */
+  area: XmlElement | null;
+  /** A further condition that must hold. */
+  filter?: XmlElement;
   /** A name that the provider does not know fails the whole query. */
   fields: { INCLUDE: string[] } | { EXCLUDE: string[] };
   /** Asks for what has changed or been deleted since then. */
@@ -24,47 +26,51 @@ export interface Query {
 /** Asks for everything, and for the change id to go on from. */
 export const FIRST_CHANGE_ID = '0';
 
-const boxAttributes = (field: string, [west, south, east, north]: Box): object => ({
-  '@_name': field,
-  '@_shape': 'box',
-  '@_value': `${west.toFixed(1)} ${south.toFixed(1)}, ${east.toFixed(1)} ${north.toFixed(1)}`,
+const element = (
+  tag: string,
+  attributes: Record<string, string>,
+  children: XmlElement[] = [],
+): XmlElement => ({
+  [tag]: children,
+  ':@': attributes,
 });
+
+const corners = ([west, south, east, north]: Box): string =>
+  `${west.toFixed(1)} ${south.toFixed(1)}, ${east.toFixed(1)} ${north.toFixed(1)}`;
 
 /** For points only: it loses a line that crosses the box's edge. */
-export const within = (field: string, box: Box): Filter => ({ WITHIN: boxAttributes(field, box) });
+export const within = (name: string, box: Box): XmlElement =>
+  element('WITHIN', { name, shape: 'box', value: corners(box) });
 
-export const intersects = (field: string, box: Box): Filter => ({ INTERSECTS: boxAttributes(field, box) });
+export const intersects = (name: string, box: Box): XmlElement =>
+  element('INTERSECTS', { name, shape: 'box', value: corners(box) });
 
-export const equals = (field: string, value: string): Filter => ({
-  EQ: { '@_name': field, '@_value': value },
-});
+export const equals = (name: string, value: string): XmlElement => element('EQ', { name, value });
 
-export const oneOf = (field: string, values: string[]): Filter => ({
-  IN: { '@_name': field, '@_value': values.join(',') },
-});
+export const oneOf = (name: string, values: string[]): XmlElement =>
+  element('IN', { name, value: values.join(',') });
 
-/** Takes conditions of two different kinds. */
-export const either = (first: Filter, second: Filter): Filter => ({ OR: { ...first, ...second } });
+export const either = (...conditions: XmlElement[]): XmlElement => element('OR', {}, conditions);
 
 const xml = new XmlBuilder({
+  preserveOrder: true,
   ignoreAttributes: false,
+  attributeNamePrefix: '',
   suppressEmptyNode: true,
-  suppressBooleanAttributes: false,
 });
 
 /** One query to a request, since one that is refused can take the others with it. */
-export const requestXml = (key: string, { type, area, filter, fields, changeId }: Query): string =>
-  xml.build({
-    REQUEST: {
-      LOGIN: { '@_authenticationkey': key },
-      QUERY: {
-        '@_objecttype': type.name,
-        '@_namespace': type.namespace,
-        '@_schemaversion': type.version,
-        '@_changeid': changeId,
-        '@_includedeletedobjects': changeId && changeId !== FIRST_CHANGE_ID ? 'true' : undefined,
-        FILTER: { ...area, ...filter },
-        ...fields,
-      },
-    },
-  });
+export function requestXml(key: string, { type, area, filter, fields, changeId }: Query): string {
+  const attributes: Record<string, string> = {
+    objecttype: type.name,
+    namespace: type.namespace,
+    schemaversion: type.version,
+  };
+  if (changeId) attributes.changeid = changeId;
+  if (changeId && changeId !== FIRST_CHANGE_ID) attributes.includedeletedobjects = 'true';
+  const fieldList = Object.entries(fields).flatMap(([tag, names]) =>
+    names.map((name) => element(tag, {}, [{ '#text': name }])),
+  );
+  const query = element('QUERY', attributes, [element('FILTER', {}, compact([area, filter])), ...fieldList]);
+  return xml.build([element('REQUEST', {}, [element('LOGIN', { authenticationkey: key }), query])]);
+}

@@ -8,7 +8,7 @@ import {
   type FeedRequest,
   type FeedUpdate,
 } from '../road-data-source.ts';
-import { CHANGE_ID_LIFETIME_MS } from '../thresholds.ts';
+import { LISTING_LIFETIME_MS } from '../thresholds.ts';
 import { parseJson } from '../values.ts';
 import type { Answer, Ask } from './client.ts';
 import { either, FIRST_CHANGE_ID, intersects, oneOf } from './query.ts';
@@ -22,8 +22,8 @@ import { ROAD_CONDITION, stretchFormat, toProviderId } from './stretch.ts';
 const WITHOUT_LINES = { EXCLUDE: ['Geometry.WGS84', 'Geometry.SWEREF99TM', 'RoadNumberNumeric', 'Measure'] };
 
 const memoShape = z.object({
-  /** Where the last listing ended, and which box it was of. */
-  resume: z.object({ changeId: z.string(), box: z.string(), atMs: z.number() }).nullable(),
+  /** Where to go on from, for which box, and when that box was last listed whole. */
+  resume: z.object({ changeId: z.string(), box: z.string(), listedAtMs: z.number() }).nullable(),
   lineVersions: z.record(z.string(), z.string()),
 });
 type Memo = z.infer<typeof memoShape>;
@@ -34,16 +34,21 @@ interface Listing extends Batch<FeedRecord>, Omit<Answer, 'raws'> {
   unplaced: number;
 }
 
-function changeIdToResume({ resume }: Memo, { box, nowMs }: FeedRequest): string | null {
+function resumable({ resume }: Memo, { box, nowMs }: FeedRequest): Memo['resume'] {
   if (resume?.box !== box.join()) return null;
-  return nowMs >= resume.atMs && nowMs - resume.atMs < CHANGE_ID_LIFETIME_MS ? resume.changeId : null;
+  const ageMs = nowMs - resume.listedAtMs;
+  return ageMs >= 0 && ageMs < LISTING_LIFETIME_MS ? resume : null;
 }
 
-function finish(request: FeedRequest, listing: Listing, extent: FeedUpdate['extent']): FeedUpdate {
+function finish(
+  request: FeedRequest,
+  listing: Listing,
+  extent: FeedUpdate['extent'],
+  listedAtMs: number,
+): FeedUpdate {
   const { changeId, unplaced, lineVersions } = listing;
   // Going on from here would never bring a stretch without a line up again.
-  const resume =
-    changeId && unplaced === 0 ? { changeId, box: request.box.join(), atMs: request.nowMs } : null;
+  const resume = changeId && unplaced === 0 ? { changeId, box: request.box.join(), listedAtMs } : null;
   return toUpdate(request, listing, {
     extent,
     memo: JSON.stringify({ resume, lineVersions } satisfies Memo),
@@ -68,13 +73,13 @@ class RoadConditions {
 
   /** Null where only a whole listing can be trusted: a few changes cannot tell one bad record from a bad feed. */
   private async changes(request: FeedRequest, memo: Memo): Promise<FeedUpdate | null> {
-    const changeId = changeIdToResume(memo, request);
-    if (!changeId) return null;
+    const resume = resumable(memo, request);
+    if (!resume) return null;
     try {
-      const listing = await this.list(request, memo, changeId);
+      const listing = await this.list(request, memo, resume.changeId);
       const sound =
         listing.extent !== 'cutOff' && listing.changeId !== null && listing.malformed.length === 0;
-      return sound ? finish(request, listing, 'changes') : null;
+      return sound ? finish(request, listing, 'changes', resume.listedAtMs) : null;
     } catch (error) {
       if (error instanceof SourceError && ['unreadable', 'retired', 'cutOff'].includes(error.kind))
         return null;
@@ -87,7 +92,7 @@ class RoadConditions {
     if (listing.unplaced > 0 && listing.items.every(({ hazards }) => hazards.length === 0)) {
       throw unreadable('No slippery stretch has a readable line.', listing.malformed);
     }
-    return finish(request, listing, listing.extent);
+    return finish(request, listing, listing.extent, request.nowMs);
   }
 
   private async list(request: FeedRequest, memo: Memo, changeId: string): Promise<Listing> {
@@ -110,7 +115,8 @@ class RoadConditions {
     const lineVersions = pick(memo.lineVersions, heldIds);
     for (const { id, lineVersion } of slippery) if (!unplacedIds.has(id)) lineVersions[id] = lineVersion;
     return {
-      ...answer,
+      changeId: answer.changeId,
+      extent: placed.cutOff ? 'cutOff' : answer.extent,
       items: [...clear, ...placed.items],
       malformed: [...stretches.malformed, ...placed.malformed],
       unplaced: unplacedIds.size,

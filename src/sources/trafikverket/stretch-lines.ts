@@ -2,9 +2,9 @@ import { chunk } from 'es-toolkit';
 import { z } from 'zod';
 import type { HazardGeometry } from '../../hazards/hazard.ts';
 import { hazardRecord, type Batch } from '../records.ts';
-import { SourceError, type FeedRecord, type FeedRequest } from '../road-data-source.ts';
+import type { FeedRecord, FeedRequest } from '../road-data-source.ts';
 import { peek } from '../values.ts';
-import type { Ask } from './client.ts';
+import type { Answer, Ask } from './client.ts';
 import { intersects, oneOf } from './query.ts';
 import { ROAD_CONDITION, toProviderId, type SlipperyStretch } from './stretch.ts';
 import { wktGeometry } from './wkt.ts';
@@ -34,14 +34,15 @@ export class StretchLines {
     stretches: SlipperyStretch[],
     versions: LineVersions,
     request: FeedRequest,
-  ): Promise<Batch<FeedRecord>> {
+  ): Promise<Batch<FeedRecord> & { cutOff: boolean }> {
     const heldLine = ({ id, lineVersion }: SlipperyStretch): HazardGeometry | undefined =>
       versions[id] === lineVersion ? request.held.get(id)?.hazards[0]?.geometry : undefined;
     const lineOf = (stretch: SlipperyStretch): HazardGeometry | undefined =>
       stretch.line ?? heldLine(stretch) ?? this.downloaded.get(versionedId(stretch));
 
     const lacking = stretches.filter((stretch) => !lineOf(stretch));
-    for (const some of chunk(lacking, LINES_PER_REQUEST)) await this.download(some, request);
+    const extents: Answer['extent'][] = [];
+    for (const some of chunk(lacking, LINES_PER_REQUEST)) extents.push(await this.download(some, request));
 
     const placed: Batch<FeedRecord> = { items: [], malformed: [] };
     for (const stretch of stretches) {
@@ -50,11 +51,14 @@ export class StretchLines {
       else placed.malformed.push({ id: stretch.id, reason: `${stretch.id} Geometry: No readable line` });
     }
     this.downloaded.clear();
-    return placed;
+    return { ...placed, cutOff: extents.includes('cutOff') };
   }
 
   /** Which ids are named follows from the boxes alone, never from where in them the car is. */
-  private async download(stretches: SlipperyStretch[], { box, signal }: FeedRequest): Promise<void> {
+  private async download(
+    stretches: SlipperyStretch[],
+    { box, signal }: FeedRequest,
+  ): Promise<Answer['extent']> {
     const query = {
       type: ROAD_CONDITION,
       area: intersects('Geometry.WGS84', box),
@@ -70,6 +74,6 @@ export class StretchLines {
       const line = drawing.safeParse(raw).data?.Geometry.WGS84;
       if (line) this.downloaded.set(versionedId(stretch), line);
     }
-    if (extent === 'cutOff') throw new SourceError('cutOff', 'The provider cut the reply short.');
+    return extent;
   }
 }
