@@ -1,7 +1,7 @@
 // Invented records in Trafikverket's wire shapes. Spread one to change or damage any field.
 import { geoJSONToWkt } from 'betterknown';
 import type { LonLat } from '../../src/geo/geometry.ts';
-import { isoTime, type WireRecord } from './wire.ts';
+import { checksum, isoTime, type WireRecord } from './wire.ts';
 
 const LONG_AGO = '2020-01-01T00:00:00.000Z';
 
@@ -103,7 +103,8 @@ export const inventedRoadCondition = ({
   StartTime: isoTime(fromMs),
   EndTime: isoTime(toMs),
   ModifiedTime: isoTime(fromMs) ?? LONG_AGO,
-  Geometry: { ...lineString(line), ModifiedTime: LONG_AGO },
+  // Any time will do, so long as a redrawn line gets another.
+  Geometry: { ...lineString(line), ModifiedTime: isoTime(checksum(line.join())) },
 });
 
 interface MeasurepointFacts {

@@ -26,10 +26,10 @@ export interface Received {
 export const isoTime = (atMs: number | undefined): string | undefined =>
   atMs === undefined ? undefined : new Date(atMs).toISOString();
 
-function checksum(text: string): string {
+export function checksum(text: string): number {
   let sum = 0;
   for (let index = 0; index < text.length; index++) sum = Math.imul(sum ^ text.charCodeAt(index), 16_777_619);
-  return `${text.length}-${sum >>> 0}`;
+  return sum >>> 0;
 }
 
 export function withEtag({ headers }: Received, document: unknown): Response {
