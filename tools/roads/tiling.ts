@@ -3,8 +3,8 @@ import simplify from 'simplify-js';
 import { keyAt, nodeAt, TILE_STEPS, tileOf, xOf, yOf } from '../../src/roads/grid.ts';
 import { claimNode, endsOf, firstNode, lastNode, splitRoad, type Road } from './road.ts';
 
-/** About 1.3 m. With rounding to the grid, a road stays within about 2 m of the map's. */
-const SIMPLIFY_TOLERANCE_STEPS = 1.2;
+/** About 1.9 m. With rounding to the grid, a road stays within 3 m of the map's. */
+const SIMPLIFY_TOLERANCE_STEPS = 1.7;
 
 /** Cuts roads at the sides of the tiles, so that each tile is complete by itself. By tile key. */
 export function cutIntoTiles(roads: Road[]): Map<number, Road[]> {
