@@ -1,0 +1,1 @@
+export { DrivingScreen as default } from '../screens/driving/driving-screen.tsx';

@@ -1,0 +1,34 @@
+import { noop } from 'es-toolkit';
+import { createContext, use, useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { Snackbar } from 'react-native-paper';
+import { Text } from '../parts/text.tsx';
+import { CORNER_DP } from '../theme/theme.ts';
+
+const SHOWN_FOR_MS = 5000;
+
+const ToastContext = createContext<(text: string) => void>(noop);
+
+/** Shows a short message at the foot of whichever screen is in front. */
+export const useToast = (): ((text: string) => void) => use(ToastContext);
+
+export function ToastProvider({ children }: PropsWithChildren): ReactNode {
+  const [toast, setToast] = useState({ text: '', visible: false });
+  const show = useCallback((text: string) => setToast({ text, visible: true }), []);
+  return (
+    <ToastContext value={show}>
+      {children}
+      <Snackbar
+        key={toast.text}
+        visible={toast.visible}
+        duration={SHOWN_FOR_MS}
+        onDismiss={() => setToast({ ...toast, visible: false })}
+        elevation={0}
+        // It may lie over Stop, which must still take a tap.
+        pointerEvents="none"
+        style={{ borderRadius: CORNER_DP }}
+      >
+        <Text tone="ground">{toast.text}</Text>
+      </Snackbar>
+    </ToastContext>
+  );
+}
