@@ -8,6 +8,8 @@ export interface Sighting {
   distanceM: number;
   /** Where the car will meet the hazard. On a stretch or in an area, that is where the car is. */
   meetsAt: LonLat;
+  /** The car's way is in doubt and there is time to find out: show the hazard, but do not speak it yet. */
+  tentative?: boolean;
 }
 
 export interface Outlook {
