@@ -2,12 +2,12 @@ import { createApp } from './app.ts';
 import { openForRequests, withDatabase } from './database.ts';
 import { exitWithFailure } from './failure.ts';
 import { migrate } from './migrations.ts';
-import { readSettings, serverSettings } from './settings.ts';
+import { loadEnvironment, readSettings, serverSettings } from './settings.ts';
 import { stopOnSignal } from './shutdown.ts';
 import { createStore } from './store.ts';
 
 try {
-  const settings = readSettings(serverSettings, process.env);
+  const settings = readSettings(serverSettings, loadEnvironment());
   await withDatabase(settings.DATABASE_URL, migrate);
   const db = openForRequests(settings.DATABASE_URL);
   const app = await createApp(createStore(db), settings);

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { z } from 'zod';
 
 /** Several times the answers from a whole day's drive, all sent with one tap. */
@@ -32,6 +33,12 @@ export const serverSettings = databaseSettings.extend({
 });
 
 export type ServerSettings = z.infer<typeof serverSettings>;
+
+/** What the environment leaves unset may come from .env. Node's own flag for this prints a line without one. */
+export function loadEnvironment(): NodeJS.Dict<string> {
+  if (existsSync('.env')) process.loadEnvFile();
+  return process.env;
+}
 
 /** An empty variable counts as unset. An error names the variable, but never its value. */
 export function readSettings<Settings>(schema: z.ZodType<Settings>, env: NodeJS.Dict<string>): Settings {

@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { resolve } from 'node:path';
 import { Client } from 'pg';
 import { onTestFinished, vi } from 'vitest';
 import { startServer } from '../../bench/server/server-process.ts';
@@ -43,9 +44,14 @@ export async function serverForTest(database, settings = {}) {
   return server;
 }
 
-/** Runs a command to its end, with these settings alone. */
+/** Runs a command to its end, with these settings alone: away from the project's root, it finds no .env. */
 export const run = (script, env) =>
-  spawnSync(process.execPath, [script], { env, encoding: 'utf8', timeout: 60_000 });
+  spawnSync(process.execPath, [resolve(script)], {
+    cwd: import.meta.dirname,
+    env,
+    encoding: 'utf8',
+    timeout: 60_000,
+  });
 
 /** Makes answers wait for a lock. */
 export async function holdAnswersBack(database) {
