@@ -4,7 +4,7 @@ import type { Banners } from './banners.ts';
 import type { Device, SpeechOutcome } from './device.ts';
 import { noticePhrase } from './phrases.ts';
 import type { Settings } from './settings.ts';
-import { BUSY_RETRY_MS, FAILURE_RETRY_MS, PHRASE_DEADLINE_MS } from './thresholds.ts';
+import { BUSY_RETRY_MS, FAILURE_RETRY_MS, NOTICE_RETRY_MS, PHRASE_DEADLINE_MS } from './thresholds.ts';
 import type { Time } from './time.ts';
 import type { VoiceHealth } from './voice-health.ts';
 import type { Notice, Phrase } from './watch.ts';
@@ -97,7 +97,7 @@ export class SpeechQueue {
     if (outcome === 'done') {
       this.unplayed.delete(candidate.key);
     } else {
-      this.postpone(candidate.key, outcome);
+      this.postpone(candidate.key, phrase, outcome);
       this.releaseAudio();
     }
     candidate.onOutcome(outcome, phrase);
@@ -105,10 +105,11 @@ export class SpeechQueue {
   }
 
   /** A call is no fault of the voice's, so it uses up none of a phrase's attempts. */
-  private postpone(key: string, outcome: SpeechOutcome): void {
+  private postpone(key: string, { kind }: Phrase, outcome: SpeechOutcome): void {
     const failures = this.unplayed.get(key)?.failures ?? 0;
     const inCall = outcome === 'busy' || outcome === 'interrupted';
-    const pauseMs = inCall ? BUSY_RETRY_MS : (FAILURE_RETRY_MS[failures] ?? Infinity);
+    const lastPauseMs = kind === 'notice' ? NOTICE_RETRY_MS : Infinity;
+    const pauseMs = inCall ? BUSY_RETRY_MS : (FAILURE_RETRY_MS[failures] ?? lastPauseMs);
     this.unplayed.set(key, {
       failures: inCall ? failures : failures + 1,
       retryAtMs: this.parts.time.steadyMs() + pauseMs,

@@ -31,8 +31,10 @@ export const BRIDGE_QUIET_MS = 30 * MINUTE_MS;
 export const PHRASE_DEADLINE_MS = 20 * SECOND_MS;
 /** How often a phrase is tried during a call. */
 export const BUSY_RETRY_MS = 2 * SECOND_MS;
-/** The pause after each failure of one phrase. It is then given up, since it may have been audible. */
+/** The pause after each failure of one phrase. A warning is then given up, since it may have been audible. */
 export const FAILURE_RETRY_MS = [2 * SECOND_MS, 5 * SECOND_MS, 15 * SECOND_MS];
+/** A notice is never given up: the driver would go on trusting the silence. */
+export const NOTICE_RETRY_MS = MINUTE_MS;
 /** "Watch started" after a long call would only confuse. */
 export const EVENT_NOTICE_LIFETIME_MS = 30 * SECOND_MS;
 export const VOICE_CHECK_INTERVAL_MS = 30 * SECOND_MS;

@@ -66,8 +66,11 @@ class Life {
     noteTrip(scene.status);
     scene.watch.status.subscribe(noteTrip);
     this.phrases = [];
+    let last = scene.watch.speaking.get();
     scene.watch.speaking.subscribe((phrase) => {
-      if (phrase?.kind === 'notice') this.told.add(phrase.notice);
+      const played = scene.attempts.findLast(({ text }) => text === last?.text)?.outcome === 'done';
+      if (played && last.kind === 'notice') this.told.add(last.notice);
+      last = phrase;
       if (phrase)
         this.phrases.push({
           phrase,
