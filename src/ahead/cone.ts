@@ -12,7 +12,8 @@ interface Car {
   courseDeg: number;
 }
 
-const concerns = (hazard: Hazard, headingDeg: number): boolean =>
+/** Whether a hazard applies to traffic with this heading. */
+export const concerns = (hazard: Hazard, headingDeg: number): boolean =>
   hazard.bearingDeg === null ||
   angleBetweenDeg(hazard.bearingDeg, headingDeg) <= limits.BEARING_TOLERANCE_DEG;
 
@@ -25,13 +26,12 @@ const entrancesOf = oncePer((stretch: Stretch) =>
     }),
 );
 
-function sightPoint(hazard: Hazard, point: LonLat, car: Car): Sighting | null {
-  const awayM = distanceM(car.position, point);
-  if (awayM > limits.REACH_M) return null;
-  if (angleBetweenDeg(bearingDeg(car.position, point), car.courseDeg) > limits.CONE_HALF_ANGLE_DEG)
-    return null;
-  return { hazard, distanceM: awayM, meetsAt: point };
-}
+export const isInCone = (point: LonLat, { position, courseDeg }: Car): boolean =>
+  angleBetweenDeg(bearingDeg(position, point), courseDeg) <= limits.CONE_HALF_ANGLE_DEG &&
+  distanceM(position, point) <= limits.REACH_M;
+
+const sightPoint = (hazard: Hazard, point: LonLat, car: Car): Sighting | null =>
+  isInCone(point, car) ? { hazard, distanceM: distanceM(car.position, point), meetsAt: point } : null;
 
 function isDrivingAlong(stretch: Stretch, { position, courseDeg }: Car): boolean {
   return piecesIn(stretch, boxAround(position, limits.ON_STRETCH_M))

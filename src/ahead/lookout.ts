@@ -1,34 +1,53 @@
+import { uniqBy } from 'es-toolkit';
 import type { Fix } from '../geo/fix.ts';
 import { boxAround } from '../geo/geometry.ts';
 import type { Hazard } from '../hazards/hazard.ts';
 import type { RoadPack } from '../roads/road-pack.ts';
 import { sightInCone } from './cone.ts';
-import { indexHazards } from './hazard-index.ts';
+import { HazardIndex } from './hazard-index.ts';
 import { isInside, isWithin } from './outline.ts';
-import type { Lookout, Sighting } from './outlook.ts';
+import type { Lookout, Outlook, Sighting } from './outlook.ts';
+import { RoadSight } from './road-sight.ts';
 import { REACH_M } from './thresholds.ts';
 
-function sight(hazard: Hazard, { position, courseDeg }: Fix): Sighting | null {
+function sightWithoutMap(hazard: Hazard, { position, courseDeg }: Fix): Sighting | null {
   if (hazard.geometry.type === 'MultiPolygon')
     return isInside(hazard.geometry, position) ? { hazard, distanceM: 0, meetsAt: position } : null;
   return courseDeg === null ? null : sightInCone(hazard, { position, courseDeg });
 }
 
-export const createLookout: (roads: RoadPack | null) => Lookout = () => {
-  let hazardsIn = indexHazards([]);
+export function createLookout(roads: RoadPack | null): Lookout {
+  const hazards = new HazardIndex();
+  const roadSight = roads && new RoadSight(roads, hazards);
+
+  function bestOutlook(fix: Fix, sightings: Sighting[]): Outlook {
+    try {
+      if (roadSight) return roadSight.look(fix, sightings);
+    } catch {
+      // A fault in the map or its code must not mean silence: the cone stands in for this fix.
+      roadSight?.reset();
+    }
+    return { sightings, roadNumbers: [], roadAhead: () => [] };
+  }
+
   return {
-    update(hazards) {
-      hazardsIn = indexHazards(hazards);
+    update(current, stations) {
+      hazards.replace(current);
+      roadSight?.refresh(stations);
     },
-    look: (fix) => ({
-      sightings: hazardsIn(boxAround(fix.position, REACH_M))
-        .flatMap((hazard) => sight(hazard, fix) ?? [])
-        .sort((a, b) => a.distanceM - b.distanceM),
-      roadNumbers: [],
-      roadAhead: () => [],
-    }),
+    look(fix) {
+      const withoutMap = hazards
+        .search(boxAround(fix.position, REACH_M))
+        .map((hazard) => sightWithoutMap(hazard, fix))
+        .filter((sighting) => sighting !== null);
+      const outlook = bestOutlook(fix, withoutMap);
+      const nearestFirst = outlook.sightings.sort((a, b) => a.distanceM - b.distanceM);
+      return { ...outlook, sightings: uniqBy(nearestFirst, ({ hazard }) => hazard.id) };
+    },
     near: (position, radiusM) =>
-      hazardsIn(boxAround(position, radiusM)).filter(({ geometry }) => isWithin(geometry, position, radiusM)),
-    reset() {},
+      hazards
+        .search(boxAround(position, radiusM))
+        .filter(({ geometry }) => isWithin(geometry, position, radiusM)),
+    reset: () => roadSight?.reset(),
   };
-};
+}

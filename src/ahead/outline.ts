@@ -1,7 +1,7 @@
-import Flatbush from 'flatbush';
 import pointInPolygon from 'point-in-polygon-hao';
 import { boxAround, distanceM, rulerAt, type Box, type LonLat } from '../geo/geometry.ts';
 import type { HazardGeometry } from '../hazards/hazard.ts';
+import { indexByBox } from './box-index.ts';
 import { boxOf, type Line } from './lines.ts';
 import { oncePer } from './once-per.ts';
 
@@ -15,17 +15,13 @@ export function linesOf(geometry: HazardGeometry): Line[] {
   return geometry.type === 'MultiPolygon' ? geometry.coordinates.flat() : geometry.coordinates;
 }
 
-const pieceFinder = oncePer((shape: Stretch | Area): ((box: Box) => Line[]) => {
+const pieceFinder = oncePer((shape: Stretch | Area) => {
   const pieces: Line[] = [];
   for (const line of linesOf(shape)) {
     for (let start = 0; start < line.length - 1; start += SEGMENTS_PER_PIECE)
       pieces.push(line.slice(start, start + SEGMENTS_PER_PIECE + 1));
   }
-  if (pieces.length === 0) return () => [];
-  const index = new Flatbush(pieces.length);
-  for (const piece of pieces) index.add(...boxOf([piece]));
-  index.finish();
-  return (box) => index.search(...box).map((position) => pieces[position]!);
+  return indexByBox(pieces, (piece) => boxOf([piece]));
 });
 
 /** The short pieces of a stretch, or of an area's border, that may touch the box. */
