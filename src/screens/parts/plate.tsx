@@ -3,7 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { PAINT, type SignColour } from '../theme/palette.ts';
 import { CORNER_DP, SPACE, usePalette } from '../theme/theme.ts';
-import { InkContext, useInk } from './text.tsx';
+import { InkContext, Text, useInk } from './text.tsx';
 
 export const PLATE_LINE_DP = 2;
 
@@ -30,6 +30,15 @@ export function Plate({
   );
 }
 
+export function StatementPlate({ title, body }: { title: string; body: string }): ReactNode {
+  return (
+    <Plate colour="blue" style={styles.statement}>
+      <Text kind="title">{title}</Text>
+      <Text>{body}</Text>
+    </Plate>
+  );
+}
+
 export function LaneLine(): ReactNode {
   return (
     <Svg width="100%" height={2} aria-hidden>
@@ -48,5 +57,6 @@ export function LaneLine(): ReactNode {
 
 const styles = StyleSheet.create({
   edge: { padding: SPACE.xs, borderRadius: CORNER_DP },
+  statement: { padding: SPACE.m, gap: SPACE.s },
   field: { borderWidth: PLATE_LINE_DP, borderRadius: 5, overflow: 'hidden' },
 });

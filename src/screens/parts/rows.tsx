@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Divider, Switch, TouchableRipple } from 'react-native-paper';
 import { SPACE, usePalette } from '../theme/theme.ts';
 import { Icon, type IconName } from './icon.tsx';
@@ -17,13 +17,15 @@ export function Section({
   title,
   intro,
   children,
-}: PropsWithChildren<{ title: string; intro?: string }>): ReactNode {
+}: PropsWithChildren<{ title?: string; intro?: string }>): ReactNode {
   return (
     <View>
       <View style={styles.heading}>
-        <Text kind="label" tone="link" role="heading" aria-level={2}>
-          {title}
-        </Text>
+        {title && (
+          <Text kind="label" tone="link" role="heading" aria-level={2}>
+            {title}
+          </Text>
+        )}
         {intro && (
           <Text kind="detail" tone="secondary">
             {intro}
@@ -76,14 +78,37 @@ export function Row(props: PropsWithChildren<RowProps>): ReactNode {
   );
 }
 
-export function ActionRow({
-  onPress,
-  icon = 'chevron-right',
-  ...row
-}: Omit<RowProps, 'right'> & { onPress: () => void; icon?: IconName }): ReactNode {
+export function NoteRow({ text }: { text: string }): ReactNode {
   return (
     <Strip>
-      <TouchableRipple role="button" onPress={onPress}>
+      <Text kind="detail" tone="secondary" style={styles.note}>
+        {text}
+      </Text>
+    </Strip>
+  );
+}
+
+interface ActionRowProps
+  extends Omit<RowProps, 'right'>, Pick<ViewProps, 'accessibilityActions' | 'onAccessibilityAction'> {
+  onPress: () => void;
+  icon?: IconName;
+}
+
+export function ActionRow({
+  onPress,
+  accessibilityActions,
+  onAccessibilityAction,
+  icon = 'chevron-right',
+  ...row
+}: ActionRowProps): ReactNode {
+  return (
+    <Strip>
+      <TouchableRipple
+        role="button"
+        onPress={onPress}
+        accessibilityActions={accessibilityActions}
+        onAccessibilityAction={onAccessibilityAction}
+      >
         <RowContent {...row} right={<Icon name={icon} tone={row.tone ?? 'secondary'} />} />
       </TouchableRipple>
     </Strip>
@@ -115,5 +140,6 @@ const styles = StyleSheet.create({
   heading: { paddingHorizontal: SPACE.m, paddingTop: SPACE.l, paddingBottom: SPACE.s, gap: SPACE.xs },
   row: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s + SPACE.xs, gap: SPACE.s },
   line: { minHeight: SPACE.xl, flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  note: { padding: SPACE.m },
   texts: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { createContext, use, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
-import { TYPE, usePalette } from '../theme/theme.ts';
+import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { SPACE, TYPE, usePalette } from '../theme/theme.ts';
 
 export type Tone = 'text' | 'secondary' | 'link' | 'onLink' | 'danger' | 'success' | 'ground';
 
@@ -28,3 +28,21 @@ export function Text({
     <NativeText maxFontSizeMultiplier={MAX_GROWTH[kind]} style={[TYPE[kind], { color }, style]} {...props} />
   );
 }
+
+/** A machine's text, character for character. */
+export function Verbatim({ text }: { text: string }): ReactNode {
+  return (
+    <Text kind="detail" selectable style={[styles.verbatim, { backgroundColor: usePalette().ground }]}>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  verbatim: {
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+    fontSize: 13,
+    padding: SPACE.s,
+    borderRadius: SPACE.xs,
+  },
+});

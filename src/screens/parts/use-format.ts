@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { DateTime } from 'luxon';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Trip } from '../../storage/trip.ts';
 import { MINUTE_MS } from '../../units.ts';
 import type { Clock } from '../../watch/device.ts';
 import { useServices } from '../shell/services.ts';
@@ -55,6 +56,10 @@ class Format {
         ? this.duration(ageMin * MINUTE_MS)
         : this.t('time.days', { count: Math.floor(ageMin / DAY_MIN) });
     return this.t('time.updatedAgo', { age });
+  }
+
+  tripDuration({ startedAtMs, endedAtMs }: Trip): string {
+    return endedAtMs === null ? this.t('trips.underWay') : this.duration(endedAtMs - startedAtMs);
   }
 
   tripLength(distanceKm: number): string {

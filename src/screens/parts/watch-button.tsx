@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
@@ -9,6 +9,9 @@ import { Icon, type IconName } from './icon.tsx';
 import { Plate } from './plate.tsx';
 import { Text } from './text.tsx';
 
+/** Start and Stop take each other's place, so the second half of a double tap would undo the first. */
+const DOUBLE_TAP_MS = 500;
+
 interface PlateButtonProps {
   colour: SignColour;
   icon: IconName;
@@ -18,8 +21,13 @@ interface PlateButtonProps {
 }
 
 function PlateButton({ colour, icon, label, onPress, disabled = false }: PlateButtonProps): ReactNode {
+  const [justShown, setJustShown] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setJustShown(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
-    <View style={disabled && styles.disabled}>
+    <View pointerEvents={justShown ? 'none' : 'auto'} style={disabled && styles.disabled}>
       <Plate colour={disabled ? 'grey' : colour}>
         <TouchableRipple role="button" disabled={disabled} onPress={onPress} rippleColor={PAINT.ripple}>
           <View style={styles.face}>

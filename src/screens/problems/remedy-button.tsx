@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../parts/button.tsx';
 import { useServices } from '../shell/services.ts';
-import { useToast } from '../shell/toast.tsx';
+import { useOpening, useToast } from '../shell/toast.tsx';
 import type { Concern } from './concerns.ts';
 
 const REMEDIES = {
@@ -42,6 +42,7 @@ export function RemedyButton({ concern }: { concern: Concern }): ReactNode {
   const { permissions } = device;
   const router = useRouter();
   const toast = useToast();
+  const follow = useOpening();
   // A phone asks for "Always" only once, and does not tell us when it has stopped asking.
   const [askedInVain, setAskedInVain] = useState(false);
   const remedy = askedInVain ? 'appSettings' : REMEDIES[concern];
@@ -66,11 +67,5 @@ export function RemedyButton({ concern }: { concern: Concern }): ReactNode {
   };
   const act = async (): Promise<void> => actions[remedy]();
 
-  return (
-    <Button
-      mode="outlined"
-      label={t(`problems.remedy.${remedy}`)}
-      onPress={() => void act().catch(() => toast(t('common.couldNotOpen')))}
-    />
-  );
+  return <Button mode="outlined" label={t(`problems.remedy.${remedy}`)} onPress={() => follow(act())} />;
 }

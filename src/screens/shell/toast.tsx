@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 import { createContext, use, useCallback, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Snackbar } from 'react-native-paper';
 import { Text } from '../parts/text.tsx';
 import { CORNER_DP } from '../theme/theme.ts';
@@ -10,6 +11,13 @@ const ToastContext = createContext<(text: string) => void>(noop);
 
 /** Shows a short message at the foot of whichever screen is in front. */
 export const useToast = (): ((text: string) => void) => use(ToastContext);
+
+/** Follows an attempt to open a web page or the phone's settings, and tells the user if it fails. */
+export function useOpening(): (opening: Promise<unknown>) => void {
+  const { t } = useTranslation();
+  const toast = useToast();
+  return (opening) => void opening.catch(() => toast(t('common.couldNotOpen')));
+}
 
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState({ text: '', visible: false });
