@@ -21,7 +21,7 @@ export function dueSightings(news: Sighting[], speedMps: number | null, fixAgeMs
     const leftM = sighting.distanceM - drivenM;
     const passed = leftM < 0 && sighting.hazard.geometry.type === 'Point';
     const tooFar = leftM > announceDistanceM(sighting.hazard, speedMps);
-    if (passed || tooFar || (firmerIceIsComing && isBridge(sighting))) return [];
+    if (sighting.tentative || passed || tooFar || (firmerIceIsComing && isBridge(sighting))) return [];
     return [{ ...sighting, distanceM: Math.max(0, Math.round(leftM)) }];
   });
 }
