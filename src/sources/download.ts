@@ -62,7 +62,7 @@ export async function download(
   }
 }
 
-export interface JsonRequest<Body> {
+interface JsonRequest<Body> {
   url: string;
   shape: z.ZodType<Body>;
   signal: AbortSignal;

@@ -60,6 +60,12 @@ describe('a Finnish traffic message', () => {
     ]);
   });
 
+  it('is malformed, not harmless, when its phrases are missing', async () => {
+    const feed = await withMessage({});
+    delete feed.records.fintrafficMessages[0].properties.announcements[0].features;
+    await expect(feed.refresh()).rejects.toMatchObject({ kind: 'unreadable' });
+  });
+
   it('can cover a region, or no place at all', async () => {
     const regional = await withMessage({
       phrases: ['Huono ajokeli'],

@@ -39,13 +39,21 @@ const UNCONFIRMED_KIND = 'unconfirmed observation';
 
 /** Enough to tell whether the rest is worth reading. */
 const heading = z.object({
-  properties: z.object({
-    trafficAnnouncementType: z
-      .string()
-      .nullish()
-      .transform((kind) => kind?.toLowerCase().replaceAll('_', ' ') ?? ''),
-    announcements: z.array(z.object({ features: z.array(z.object({ name: z.string() })).nullish() })),
-  }),
+  properties: z
+    .object({
+      trafficAnnouncementType: z
+        .string()
+        .nullish()
+        .transform((kind) => kind?.toLowerCase().replaceAll('_', ' ') ?? ''),
+      announcements: z.array(z.object({ features: z.array(z.object({ name: z.string() })).nullish() })),
+    })
+    // Were the phrases to be renamed, animals and ice would otherwise go unheard with no sign of it.
+    .refine(
+      ({ trafficAnnouncementType: kind, announcements }) =>
+        [...ACCIDENT_KINDS, ...CLOSED_KINDS].includes(kind) ||
+        announcements.every(({ features }) => features !== undefined),
+      'No features',
+    ),
 });
 
 const roadAddress = z.object({ roadAddress: z.object({ road: z.int().positive() }) });

@@ -44,17 +44,11 @@ function readCamera(raw: unknown): FeedRecord | null {
   });
 }
 
-export function cameraFeed(ask: Ask): Feed {
+export function cameraFetcher(ask: Ask): Feed['fetch'] {
   const read = rememberingReader({ idPrefix: ID_PREFIX, peekId: (raw) => peek(raw, 'Id'), read: readCamera });
-  return {
-    id: 'trafikverket.cameras',
-    subject: 'cameras',
-    cadence: 'daily',
-    boxSent: (box) => box,
-    async fetch(request) {
-      const area = within('Geometry.WGS84', request.box);
-      const { raws, extent } = await ask({ type: CAMERA, area, fields: FIELDS }, request.signal);
-      return toUpdate(request, read(raws), { extent });
-    },
+  return async (request) => {
+    const area = within('Geometry.WGS84', request.box);
+    const { raws, extent } = await ask({ type: CAMERA, area, fields: FIELDS }, request.signal);
+    return toUpdate(request, read(raws), { extent });
   };
 }

@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 import XmlBuilder from 'fast-xml-builder';
 import type { Box } from '../../geo/geometry.ts';
 
-export interface ObjectType {
+interface ObjectType {
   name: string;
   namespace: string;
   version: string;

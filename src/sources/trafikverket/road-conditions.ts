@@ -125,13 +125,7 @@ class RoadConditions {
   }
 }
 
-export function roadConditionFeed(ask: Ask): Feed {
+export function roadConditionFetcher(ask: Ask): Feed['fetch'] {
   const conditions = new RoadConditions(ask);
-  return {
-    id: 'trafikverket.roadConditions',
-    subject: 'roadConditions',
-    cadence: 'live',
-    boxSent: (box) => box,
-    fetch: (request) => conditions.fetch(request),
-  };
+  return (request) => conditions.fetch(request);
 }

@@ -128,35 +128,29 @@ const deviationsOf = (situation: unknown): unknown =>
  * Accidents, animals, ice and oil. A box holds few, so they are fetched whole. A change id would never
  * tell of a situation that has lost its accident and kept its road closure.
  */
-export function situationFeed(ask: Ask): Feed {
+export function situationFetcher(ask: Ask): Feed['fetch'] {
   const read = rememberingReader({
     idPrefix: ID_PREFIX,
     peekId: (raw) => peek(raw, 'Id'),
     read: readDeviation,
   });
-  return {
-    id: 'trafikverket.situations',
-    subject: 'situations',
-    cadence: 'live',
-    boxSent: (box) => box,
-    async fetch(request) {
-      const { box, nowMs, signal } = request;
-      const query = {
-        type: SITUATION,
-        area: either(
-          within('Deviation.Geometry.Point.WGS84', box),
-          intersects('Deviation.Geometry.Line.WGS84', box),
-        ),
-        filter: either(
-          oneOf('Deviation.MessageTypeValue', [...TYPE_BY_MESSAGE_TYPE.keys()]),
-          equals('Deviation.IconId', ACCIDENT_ICON),
-        ),
-        fields: { INCLUDE: ['Deleted', ...FIELDS] },
-      };
-      const { raws, extent } = await ask(query, signal);
-      const { items, malformed } = read(raws.flatMap(deviationsOf));
-      const records = items.map((deviation) => deviation && recordAt(nowMs, deviation));
-      return toUpdate(request, { items: records, malformed }, { extent });
-    },
+  return async (request) => {
+    const { box, nowMs, signal } = request;
+    const query = {
+      type: SITUATION,
+      area: either(
+        within('Deviation.Geometry.Point.WGS84', box),
+        intersects('Deviation.Geometry.Line.WGS84', box),
+      ),
+      filter: either(
+        oneOf('Deviation.MessageTypeValue', [...TYPE_BY_MESSAGE_TYPE.keys()]),
+        equals('Deviation.IconId', ACCIDENT_ICON),
+      ),
+      fields: { INCLUDE: ['Deleted', ...FIELDS] },
+    };
+    const { raws, extent } = await ask(query, signal);
+    const { items, malformed } = read(raws.flatMap(deviationsOf));
+    const records = items.map((deviation) => deviation && recordAt(nowMs, deviation));
+    return toUpdate(request, { items: records, malformed }, { extent });
   };
 }

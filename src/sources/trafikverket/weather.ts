@@ -90,26 +90,20 @@ function toStation(points: Measurepoint[]): FeedRecord {
 }
 
 /** Every station has a new reading at every refresh, so a change id would save nothing. */
-export function weatherFeed(ask: Ask): Feed {
+export function weatherFetcher(ask: Ask): Feed['fetch'] {
   const read = rememberingReader({
     idPrefix: ID_PREFIX,
     peekId: (raw) => peek(raw, 'Id'),
     read: readMeasurepoint,
   });
-  return {
-    id: 'trafikverket.weather',
-    subject: 'weather',
-    cadence: 'live',
-    boxSent: (box) => box,
-    async fetch(request) {
-      const area = within('Geometry.WGS84', request.box);
-      const { raws, extent } = await ask({ type: MEASUREPOINT, area, fields: FIELDS }, request.signal);
-      const { items, malformed } = read(raws);
-      // An extra sensor has no dew point, so by itself it must not replace the reading that is held.
-      const keptIds = new Set(malformed.map(({ id }) => id).filter((id) => id && request.held.has(id)));
-      const points = items.filter((point) => point !== null).filter(({ site }) => !keptIds.has(site.id));
-      const stations = Object.values(groupBy(points, ({ site }) => site.id)).map(toStation);
-      return toUpdate(request, { items: stations, malformed }, { extent });
-    },
+  return async (request) => {
+    const area = within('Geometry.WGS84', request.box);
+    const { raws, extent } = await ask({ type: MEASUREPOINT, area, fields: FIELDS }, request.signal);
+    const { items, malformed } = read(raws);
+    // An extra sensor has no dew point, so by itself it must not replace the reading that is held.
+    const keptIds = new Set(malformed.map(({ id }) => id).filter((id) => id && request.held.has(id)));
+    const points = items.filter((point) => point !== null).filter(({ site }) => !keptIds.has(site.id));
+    const stations = Object.values(groupBy(points, ({ site }) => site.id)).map(toStation);
+    return toUpdate(request, { items: stations, malformed }, { extent });
   };
 }
