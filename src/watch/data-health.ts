@@ -14,7 +14,7 @@ export interface DataHealth {
   retrying: boolean;
   refused: boolean;
   retired: boolean;
-  /** A feed that does not count towards the data's age is missing or old. */
+  /** A feed that does not count towards the data's age is missing or old, or all of a feed's stations are. */
   incomplete: boolean;
 }
 
@@ -76,6 +76,6 @@ export function dataHealth(
     retrying: authority.some((keeper) => keeper.hopeful),
     refused: authority.some(failedAs('refused')),
     retired: serving.some(failedAs('retired')),
-    incomplete: condition === 'fresh' && lacking.length > 0,
+    incomplete: condition === 'fresh' && (lacking.length > 0 || serving.some(({ stalled }) => stalled)),
   };
 }

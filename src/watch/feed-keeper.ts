@@ -67,6 +67,11 @@ export class FeedKeeper {
     return heldBox !== null && (boxContains(heldBox, area) || this.feed.boxSent(heldBox) === null);
   }
 
+  /** The provider answers, but with nothing except lapsed readings. */
+  get stalled(): boolean {
+    return (this.sync.lastFetchAtMs ?? 0) >= this.cache.readingsEndAtMs;
+  }
+
   get fetching(): boolean {
     return this.attempt !== null;
   }

@@ -1,8 +1,9 @@
 import { dequal } from 'dequal/lite';
-import { freezeHazardAt } from '../hazards/freeze-rule.ts';
+import { freezeHazardAt, readingEndsAtMs } from '../hazards/freeze-rule.ts';
 import type { Hazard } from '../hazards/hazard.ts';
 import type { FeedRecord, FeedUpdate } from '../sources/road-data-source.ts';
 import type { StoredRecord } from '../storage/feed-store.ts';
+import { MANY_STATIONS } from './thresholds.ts';
 
 export interface CachedRecord extends StoredRecord {
   /** The record's own hazards, and its station's freeze risk. */
@@ -13,6 +14,8 @@ export interface CachedRecord extends StoredRecord {
 export class RecordCache {
   readonly held = new Map<string, FeedRecord>();
   readonly entries = new Map<string, CachedRecord>();
+  /** When the last reading of a feed with many stations lapses. A stalled provider still answers. */
+  readingsEndAtMs = Infinity;
 
   constructor(stored: StoredRecord[]) {
     for (const { record, fetchedAtMs } of stored) this.put(record, fetchedAtMs);
@@ -39,6 +42,13 @@ export class RecordCache {
       drop(record.id);
       if (record.hazards.length > 0 || record.station) added.push(this.put(record, fetchedAtMs));
     }
+    const stations = [...this.held.values()]
+      .map(({ station }) => station)
+      .filter((station) => station !== null);
+    this.readingsEndAtMs =
+      stations.length < MANY_STATIONS
+        ? Infinity
+        : stations.reduce((endMs, station) => Math.max(endMs, readingEndsAtMs(station)), 0);
     return { added, droppedIds };
   }
 

@@ -110,5 +110,7 @@ export const FIRST_RETRY_MS = MINUTE_MS;
 export const OUT_OF_DATE_MS = 30 * MINUTE_MS;
 /** Cameras stay for years, so a few missed days do no harm. */
 export const DAILY_OUT_OF_DATE_MS = 7 * DAY_MS;
+/** Single stations die, but this many do not go silent together unless the provider has stalled. */
+export const MANY_STATIONS = 20;
 /** The border data is no finer than this. */
 export const COUNTRY_CHECK_M = 500;

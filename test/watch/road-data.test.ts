@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { LocalSource } from '../../dev/stand-ins/local-source.ts';
-import { hazard, openScene, START_MS, startedScene } from '../support/scene.ts';
+import { hazard, openScene, START_MS, startedScene, station } from '../support/scene.ts';
 
 const requestMinutes = ({ requests }) => requests.map(({ atMs }) => Math.floor((atMs - START_MS) / 60_000));
 
@@ -149,6 +149,16 @@ describe('trust in silence', () => {
     scene.northM = 300_000;
     await scene.drive(30, 5);
     expect([scene.status.data, scene.heard]).toEqual(['unavailable', ['Road data unavailable.']]);
+  });
+
+  it('says that data is missing when a provider goes on serving only lapsed readings', async () => {
+    const scene = await startedScene({
+      stations: Array.from({ length: 20 }, (_, index) => station(-1000 - index)),
+    });
+    await scene.drive(30, 59 * 60);
+    expect(scene.heard).toEqual([]);
+    await scene.drive(30, 20 * 60);
+    expect(scene.heard).toEqual(['Some road data is missing.']);
   });
 
   it('says once that a country has no source, and never calls its roads quiet', async () => {
