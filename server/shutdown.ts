@@ -1,4 +1,3 @@
-import { setInterval, setTimeout } from 'node:timers';
 import type { FastifyInstance } from 'fastify';
 import { SECOND_MS } from '../src/units.ts';
 
@@ -6,19 +5,20 @@ import { SECOND_MS } from '../src/units.ts';
 const GRACE_MS = 5 * SECOND_MS;
 const SWEEP_INTERVAL_MS = 50;
 
-/** Waits for SIGTERM or SIGINT, finishes the requests under way, and closes the server. */
-export async function stopOnSignal(app: FastifyInstance): Promise<void> {
+/** Waits for SIGTERM or SIGINT, finishes the requests under way, and ends the process. */
+export async function stopOnSignal(app: FastifyInstance): Promise<never> {
   // The listeners stay: under npm, one Ctrl-C can arrive twice.
   await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 
   // A connection that is busy now would otherwise be kept alive after its reply.
-  setInterval(() => app.server.closeIdleConnections(), SWEEP_INTERVAL_MS).unref();
+  setInterval(() => app.server.closeIdleConnections(), SWEEP_INTERVAL_MS);
   // What is cut off was never acknowledged, so the phone still has it.
   setTimeout(() => {
     console.log('Stopped without waiting for stalled connections');
     process.exit();
-  }, GRACE_MS).unref();
+  }, GRACE_MS);
 
   await app.close();
   console.log('Stopped');
+  process.exit();
 }
