@@ -62,15 +62,7 @@ const plugins: ExpoConfig['plugins'] = [
     { icon: './assets/notification-icon.png', color: SIGN_BLUE, enableRemoteNotifications: false },
   ],
   ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],
-  [
-    'expo-splash-screen',
-    {
-      image: './assets/splash-icon.png',
-      imageWidth: 160,
-      backgroundColor: '#F3F5F7',
-      dark: { image: './assets/splash-icon.png', backgroundColor: '#121416' },
-    },
-  ],
+  ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: SIGN_BLUE }],
   // Before Android 8, expo-location runs no service, and nothing would keep the watch alive.
   ['expo-build-properties', { android: { minSdkVersion: 26 } }],
   'expo-app-intents',

@@ -5,7 +5,7 @@ import { ROAD_PACK, type ProjectCopy } from './project-copy.ts';
 
 const HERMES_MAGIC = 0x1f1903c103bc1fc6n;
 /** The app's own folders, and what Metro makes up. */
-const APP_SOURCE = /^(\/(index\.tsx$|src\/|modules\/|assets\/)|__prelude__$|\0polyfill:)/;
+const APP_SOURCE = /^(\/(index\.tsx$|src\/|modules\/|assets\/)|\0(polyfill|shim):)/;
 const TEST_FILE = /\.test\.tsx?$/;
 
 const INVENTED_PACK = packFromLines([

@@ -185,7 +185,10 @@ export async function openApp(os, { situations = [], access = {}, settings = {},
     now: START_MS,
     toFake: ['Date', 'setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'],
   });
-  onTestFinished(() => vi.useRealTimers());
+  // Hermes has no more of Intl than this.
+  const { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales } = Intl;
+  vi.stubGlobal('Intl', { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales });
+  onTestFinished(() => vi.useRealTimers().unstubAllGlobals());
   const phone = new Handset(os, situations);
   Object.assign(phone.access, access);
   prepare(phone);
