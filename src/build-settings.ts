@@ -8,10 +8,10 @@ const setting = <Schema extends z.ZodType>(schema: Schema): z.ZodType<z.output<S
     .transform((text): unknown => text?.trim() || undefined)
     .pipe(schema);
 
-const address = z.url({
-  protocol: /^https?$/,
-  error: 'must be a web address, such as https://example.org/path',
-});
+/** Plain HTTP would expose the key or a tester's answers, so it may only reach this very machine. */
+const address = z
+  .url({ error: 'must be a web address, such as https://example.org/path', abort: true })
+  .regex(/^(https:|http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?(\/|$))/i, 'must begin with https');
 
 const schema = z.object({
   TRAFIKVERKET_KEY: setting(

@@ -28,10 +28,16 @@ describe('build settings', () => {
     });
   });
 
+  test('plain HTTP may reach this machine', () => {
+    const FEEDBACK_URL = 'http://localhost:3000/feedback';
+    expect(readBuildSettings({ FEEDBACK_URL })).toMatchObject({ FEEDBACK_URL });
+  });
+
   test.each([
     ['TRAFIKVERKET_KEY', '<your key>'],
     ['TRAFIKVERKET_URL', 'api.example.org/data.json'],
     ['FEEDBACK_URL', 'ftp://example.org'],
+    ['FEEDBACK_URL', 'http://localhost.example.org/feedback'],
     ['APP_ID', 'road-alert'],
   ])('a bad %s is named', (name, value) => {
     expect(() => readBuildSettings({ [name]: value })).toThrow(`${name} must`);
