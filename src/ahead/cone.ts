@@ -22,7 +22,12 @@ const entrancesOf = oncePer((stretch: Stretch) =>
     .flatMap((line) => [line, [...line].reverse()])
     .flatMap((line) => {
       const [at] = line;
-      return at ? [{ at, leadsDeg: bearingDeg(at, rulerAt(at[1]).along(line, limits.STRETCH_START_M)) }] : [];
+      if (!at) return [];
+      const further = rulerAt(at[1]).along(line, limits.STRETCH_START_M);
+      // A stretch too short to have a direction is met like a point.
+      return [
+        { at, leadsDeg: distanceM(at, further) > limits.POSITION_ERROR_M ? bearingDeg(at, further) : null },
+      ];
     }),
 );
 
@@ -46,11 +51,11 @@ export function sightInCone(hazard: Hazard, car: Car): Sighting | null {
   if (geometry.type === 'MultiPolygon' || !concerns(hazard, car.courseDeg)) return null;
   if (geometry.type === 'Point') return sightPoint(hazard, geometry.coordinates, car);
   if (isDrivingAlong(geometry, car)) return { hazard, distanceM: 0, meetsAt: car.position };
-  const entrances = entrancesOf(geometry).flatMap(({ at, leadsDeg }) => {
-    const sighting = sightPoint(hazard, at, car);
-    return sighting && angleBetweenDeg(bearingDeg(car.position, at), leadsDeg) <= limits.LEADS_AWAY_DEG
-      ? [sighting]
-      : [];
-  });
+  const entrances = entrancesOf(geometry)
+    .filter(
+      ({ at, leadsDeg }) =>
+        leadsDeg === null || angleBetweenDeg(bearingDeg(car.position, at), leadsDeg) <= limits.LEADS_AWAY_DEG,
+    )
+    .flatMap(({ at }) => sightPoint(hazard, at, car) ?? []);
   return minBy(entrances, (sighting) => sighting.distanceM) ?? null;
 }

@@ -2,15 +2,16 @@ import { minBy } from 'es-toolkit';
 import QuickLRU from 'quick-lru';
 import { angleBetweenDeg, boxAround, distanceM, rulerAt, type LonLat } from '../geo/geometry.ts';
 import { readingEndsAtMs } from '../hazards/freeze-rule.ts';
-import type { Hazard, Station } from '../hazards/hazard.ts';
+import type { Hazard } from '../hazards/hazard.ts';
 import type { RoadPack } from '../roads/road-pack.ts';
-import { bridgeOf, freezeHazardOn, stationFinder } from './bridges.ts';
-import type { HazardIndex } from './hazard-index.ts';
+import { bridgeOf, freezeHazardOn, nearestUsableStation } from './bridges.ts';
 import type { Foot, Link } from './link.ts';
+import { deadEndsOf, type Gap } from './map-gaps.ts';
 import { oncePer } from './once-per.ts';
 import { place, type Placement } from './placement.ts';
 import { probesIn, type Probe } from './probes.ts';
-import { deadEnds, followRoad, type Leg } from './road-ahead.ts';
+import type { Reports } from './reports.ts';
+import { followRoad, type Leg } from './road-ahead.ts';
 import { CACHED_LINKS, type RoadGraph } from './road-graph.ts';
 import * as limits from './thresholds.ts';
 
@@ -24,7 +25,7 @@ interface Mark {
 /** The continuation of a link's road, and what lies on it. */
 export interface Prospect {
   legs: Leg[];
-  deadEnds: Leg[];
+  deadEnds: Gap[];
   marks: { leg: Leg; mark: Mark }[];
 }
 
@@ -52,35 +53,35 @@ function joined(marks: Mark[]): Mark[] {
 export class HazardMap {
   private readonly pack: RoadPack;
   private readonly graph: RoadGraph;
-  private readonly hazards: HazardIndex;
+  private readonly reports: Reports;
   private readonly marks = new QuickLRU<number, Mark[]>({ maxSize: CACHED_LINKS });
   private readonly prospects = new QuickLRU<number, Prospect>({ maxSize: CACHED_PROSPECTS });
   private readonly placerOf = oncePer((hazard: Hazard) =>
     oncePer((probe: Probe) => place(this.graph, hazard, probe)),
   );
-  private nearestStation = stationFinder([]);
   /** When the first reading that a bridge was judged by runs out. */
   private staleAtMs = Infinity;
 
-  constructor(pack: RoadPack, graph: RoadGraph, hazards: HazardIndex) {
+  constructor(pack: RoadPack, graph: RoadGraph, reports: Reports) {
     this.pack = pack;
     this.graph = graph;
-    this.hazards = hazards;
+    this.reports = reports;
   }
 
   /** To be called whenever the hazards or the stations have changed. */
-  refresh(stations: readonly Station[]): void {
-    this.nearestStation = stationFinder(stations);
-    this.forgetMarks();
+  refresh(): void {
+    this.marks.clear();
+    this.prospects.clear();
+    this.staleAtMs = Infinity;
   }
 
   prospectFrom(link: Link, nowMs: number): Prospect {
-    if (nowMs >= this.staleAtMs) this.forgetMarks();
+    if (nowMs >= this.staleAtMs) this.refresh();
     return this.prospects.getOrInsertComputed(link.key, () => {
       const legs = followRoad(this.graph, link);
       return {
         legs,
-        deadEnds: deadEnds(this.graph, legs),
+        deadEnds: deadEndsOf(this.graph, legs),
         marks: legs.flatMap((leg) => this.marksOn(leg.link, nowMs).map((mark) => ({ leg, mark }))),
       };
     });
@@ -93,12 +94,6 @@ export class HazardMap {
     return probe && this.placerOf(hazard)(probe);
   }
 
-  private forgetMarks(): void {
-    this.marks.clear();
-    this.prospects.clear();
-    this.staleAtMs = Infinity;
-  }
-
   private marksOn(link: Link, nowMs: number): Mark[] {
     return this.marks.getOrInsertComputed(link.key, () => [
       ...this.reportedOn(link),
@@ -108,7 +103,7 @@ export class HazardMap {
 
   private reportedOn(link: Link): Mark[] {
     const box = rulerAt(link.edge.box[1]).bufferBBox([...link.edge.box], limits.NAMED_ROAD_M);
-    return this.hazards.search(box).flatMap((hazard) =>
+    return this.reports.hazards.search(box).flatMap((hazard) =>
       joined(
         probesIn(hazard, box).flatMap((probe) => {
           const foot = this.placerOf(hazard)(probe).feet.find((candidate) => candidate.link.key === link.key);
@@ -120,7 +115,7 @@ export class HazardMap {
 
   private bridgeOn(link: Link, nowMs: number): Mark[] {
     const bridge = bridgeOf(this.pack, link.edge);
-    const station = bridge && this.nearestStation(bridge.position, nowMs);
+    const station = bridge && nearestUsableStation(this.reports.stations, bridge.position, nowMs);
     if (!station) return [];
     this.staleAtMs = Math.min(this.staleAtMs, readingEndsAtMs(station));
     const hazard = freezeHazardOn(bridge, station);

@@ -4,9 +4,9 @@ import { boxAround } from '../geo/geometry.ts';
 import type { Hazard } from '../hazards/hazard.ts';
 import type { RoadPack } from '../roads/road-pack.ts';
 import { sightInCone } from './cone.ts';
-import { HazardIndex } from './hazard-index.ts';
 import { isInside, isWithin } from './outline.ts';
 import type { Lookout, Outlook, Sighting } from './outlook.ts';
+import { createReports } from './reports.ts';
 import { RoadSight } from './road-sight.ts';
 import { REACH_M } from './thresholds.ts';
 
@@ -17,8 +17,8 @@ function sightWithoutMap(hazard: Hazard, { position, courseDeg }: Fix): Sighting
 }
 
 export function createLookout(roads: RoadPack | null): Lookout {
-  const hazards = new HazardIndex();
-  const roadSight = roads && new RoadSight(roads, hazards);
+  const reports = createReports();
+  const roadSight = roads && new RoadSight(roads, reports);
 
   function bestOutlook(fix: Fix, sightings: Sighting[]): Outlook {
     try {
@@ -31,12 +31,13 @@ export function createLookout(roads: RoadPack | null): Lookout {
   }
 
   return {
-    update(current, stations) {
-      hazards.replace(current);
-      roadSight?.refresh(stations);
+    update(hazards, stations) {
+      reports.hazards.replace(hazards);
+      reports.stations.replace(stations);
+      roadSight?.refresh();
     },
     look(fix) {
-      const withoutMap = hazards
+      const withoutMap = reports.hazards
         .search(boxAround(fix.position, REACH_M))
         .map((hazard) => sightWithoutMap(hazard, fix))
         .filter((sighting) => sighting !== null);
@@ -45,7 +46,7 @@ export function createLookout(roads: RoadPack | null): Lookout {
       return { ...outlook, sightings: uniqBy(nearestFirst, ({ hazard }) => hazard.id) };
     },
     near: (position, radiusM) =>
-      hazards
+      reports.hazards
         .search(boxAround(position, radiusM))
         .filter(({ geometry }) => isWithin(geometry, position, radiusM)),
     reset: () => roadSight?.reset(),

@@ -47,6 +47,8 @@ const closedRings = oncePer((rings: LonLat[][]) =>
 
 export function isWithin(geometry: HazardGeometry, position: LonLat, radiusM: number): boolean {
   if (geometry.type === 'Point') return distanceM(position, geometry.coordinates) <= radiusM;
+  // Settles most shapes without building their index.
+  if (linesOf(geometry).some(([start]) => start && distanceM(position, start) <= radiusM)) return true;
   const ruler = rulerAt(position[1]);
   const comesClose = (piece: Line): boolean =>
     piece.some((to, i) => i > 0 && ruler.pointToSegmentDistance(position, piece[i - 1]!, to) <= radiusM);

@@ -38,6 +38,16 @@ function fallsShort({ link, alongM, awayM }: Foot, feet: Foot[]): boolean {
   );
 }
 
+/** Whether both feet are in one junction. Roads that cross on a flyover share no node. */
+function shareJunction({ link, alongM }: Foot, other: Foot): boolean {
+  const atStart = alongM < link.lengthM / 2;
+  const node = atStart ? link.fromNode : link.toNode;
+  return (
+    (atStart ? alongM : link.lengthM - alongM) <= limits.POSITION_ERROR_M &&
+    (other.link.fromNode === node || other.link.toNode === node)
+  );
+}
+
 /** Puts one probe of a hazard on the road that it names, or else on the nearest. */
 export function place(graph: RoadGraph, hazard: Hazard, probe: Probe): Placement {
   const around = graph.feetNear(
@@ -54,12 +64,13 @@ export function place(graph: RoadGraph, hazard: Hazard, probe: Probe): Placement
   const byPositionM = named.length === 0 ? limits.ROADSIDE_M : firm ? -1 : limits.POSITION_ERROR_M;
   const anchors = [...closest(named), ...closest(within(around, byPositionM))];
 
-  const isOtherCarriageway = ({ link }: Foot): boolean =>
-    hazard.bearingDeg === null &&
+  const isOtherCarriageway = (anchor: Foot, { link }: Foot): boolean =>
     link.edge.oneWay &&
-    anchors.some((anchor) =>
-      carriesAny(link, named.includes(anchor) ? [roadNumber!] : anchor.link.edge.roadNumbers),
-    );
-  const feet = around.filter((foot) => anchors.includes(foot) || isOtherCarriageway(foot));
+    carriesAny(link, roadNumber && named.includes(anchor) ? [roadNumber] : anchor.link.edge.roadNumbers);
+  const blocksJunction = !probe.run && hazard.type !== 'camera';
+  const spreads = (anchor: Foot, foot: Foot): boolean =>
+    hazard.bearingDeg === null &&
+    (isOtherCarriageway(anchor, foot) || (blocksJunction && shareJunction(anchor, foot)));
+  const feet = around.filter((foot) => anchors.some((anchor) => anchor === foot || spreads(anchor, foot)));
   return { feet: feet.filter((foot) => !fallsShort(foot, feet)), firm };
 }

@@ -38,7 +38,8 @@ function turnsBack(leg: Leg, exit: Link): boolean {
 
 function waysOn(graph: RoadGraph, leg: Leg): Link[] {
   const exits = graph.exitsOf(leg.link);
-  return exits.length > 1 ? exits.filter((exit) => !turnsBack(leg, exit)) : exits;
+  // On a two-way road, what looks like turning back is a hairpin bend.
+  return exits.length > 1 && leg.link.edge.oneWay ? exits.filter((exit) => !turnsBack(leg, exit)) : exits;
 }
 
 /** The legs on which a road's number comes back after a short gap. */
@@ -91,7 +92,3 @@ export function followRoad(graph: RoadGraph, link: Link): Leg[] {
   }
   return [...legs.values()];
 }
-
-/** The legs after which the map shows no road at all, be it that the road ends or that the map does. */
-export const deadEnds = (graph: RoadGraph, legs: Leg[]): Leg[] =>
-  legs.filter((leg) => leg.roadNumbers.length > 0 && graph.exitsOf(leg.link).length === 0);

@@ -1,16 +1,14 @@
 import { sumBy } from 'es-toolkit';
 import type { Fix } from '../geo/fix.ts';
-import { distanceM, type LonLat } from '../geo/geometry.ts';
-import type { Station } from '../hazards/hazard.ts';
+import type { LonLat } from '../geo/geometry.ts';
 import type { RoadPack } from '../roads/road-pack.ts';
-import { isInCone } from './cone.ts';
 import { Doubt } from './doubt.ts';
-import type { HazardIndex } from './hazard-index.ts';
 import { HazardMap, type Prospect } from './hazard-map.ts';
-import { carriesAny, pointOn, type Foot, type Link } from './link.ts';
+import { pointOn, type Foot, type Link } from './link.ts';
+import { MapGaps } from './map-gaps.ts';
 import { Matcher } from './matcher.ts';
 import type { Outlook, Sighting } from './outlook.ts';
-import type { Leg } from './road-ahead.ts';
+import type { Reports } from './reports.ts';
 import { RoadGraph } from './road-graph.ts';
 import * as limits from './thresholds.ts';
 
@@ -34,24 +32,24 @@ export class RoadSight {
   private readonly map: HazardMap;
   private matcher: Matcher;
   private doubt = new Doubt();
-  /** Where the map loses the road that the car was last on. */
-  private deadEnds: Leg[] = [];
+  private gaps: MapGaps;
 
-  constructor(pack: RoadPack, hazards: HazardIndex) {
+  constructor(pack: RoadPack, reports: Reports) {
     this.pack = pack;
     this.graph = new RoadGraph(pack);
-    this.map = new HazardMap(pack, this.graph, hazards);
+    this.map = new HazardMap(pack, this.graph, reports);
     this.matcher = new Matcher(this.graph);
+    this.gaps = new MapGaps(this.graph);
   }
 
-  refresh(stations: readonly Station[]): void {
-    this.map.refresh(stations);
+  refresh(): void {
+    this.map.refresh();
   }
 
   reset(): void {
     this.matcher = new Matcher(this.graph);
+    this.gaps = new MapGaps(this.graph);
     this.doubt = new Doubt();
-    this.deadEnds = [];
   }
 
   look(fix: Fix, withoutMap: Sighting[]): Outlook {
@@ -62,7 +60,8 @@ export class RoadSight {
     });
     const mayBeOffRoad = 1 - sumBy(matches, ({ chance }) => chance) >= limits.POSSIBLE_CHANCE;
     const road = mayBeOffRoad || fix.courseDeg === null ? undefined : possibilities[0];
-    if (road) this.deadEnds = road.prospect.deadEnds;
+    if (road) this.gaps.noteOnRoad(road.link, road.prospect.deadEnds);
+    else this.gaps.noteOffRoad(fix);
     return {
       sightings: [
         ...this.doubt.weigh(fix.courseDeg === null ? [] : possibilities, fix),
@@ -76,23 +75,11 @@ export class RoadSight {
   private mapKnowsBetter({ hazard, meetsAt }: Sighting, position: LonLat, link: Link | undefined): boolean {
     const placement = this.map.placementAt(hazard, meetsAt);
     if (!placement || !this.pack.covers(position)) return false;
-    if (placement.feet.some((foot) => this.isBeyondDeadEnd(foot, meetsAt, position))) return false;
+    if (placement.feet.some((foot) => this.gaps.leadTo(foot.link, meetsAt, position))) return false;
     if (!link) return placement.firm;
     const { roadNumbers } = link.edge;
     const namesAnotherRoad =
       hazard.roadNumber !== null && roadNumbers.length > 0 && !roadNumbers.includes(hazard.roadNumber);
     return placement.feet.length > 0 || (namesAnotherRoad && this.pack.covers(meetsAt));
-  }
-
-  /** Whether a place lies where the car's road comes back, after a piece that the map lacks. */
-  private isBeyondDeadEnd(foot: Foot, place: LonLat, car: LonLat): boolean {
-    return this.deadEnds.some(({ link, roadNumbers }) => {
-      const end = link.line[link.line.length - 1]!;
-      return (
-        carriesAny(foot.link, roadNumbers) &&
-        distanceM(car, end) <= limits.REACH_M &&
-        isInCone(place, { position: end, courseDeg: link.endDeg })
-      );
-    });
   }
 }

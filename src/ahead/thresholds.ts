@@ -1,4 +1,4 @@
-import { SECOND_MS } from '../units.ts';
+import { kmhToMps, SECOND_MS } from '../units.ts';
 
 // What counts as ahead
 
@@ -24,15 +24,19 @@ export const STRETCH_START_M = 100;
 
 /** Beyond any believable sum of map error and a usable fix's error. */
 export const MATCH_RADIUS_M = 70;
-/** How far a car usually is from the mapped line: lanes, and the map's own error. */
-export const MAP_ERROR_M = 10;
+/** How far a car may well be from the mapped line: lanes, and the map's own error. */
+export const MAP_ERROR_M = 18;
 /** For fixes that state no accuracy. */
 export const USUAL_ACCURACY_M = 10;
-/** Position error drifts slowly: between two fixes it changes by about this share of itself. */
-export const DRIFT_SHARE = 0.25;
+/** A change of lane, or a corner that the map cuts, shifts the car this much against the line between two fixes. */
+export const DRIFT_M = 2.5;
+/** Jitter is averaged over about this many fixes: enough to outlast a corner. */
+export const JITTER_FIXES = 8;
+/** The road between two fixes is at most this many times longer than the straight line. */
+export const DETOUR_RATIO = 1.5;
 /** A course at speed is this close to the mapped line's. */
 export const COURSE_ERROR_DEG = 8;
-/** How well a road that is not in the pack explains any fix, where a perfect fit is 1. */
+/** How well a road that the pack lacks explains a fix. A perfect fit is 1, and one 35 m off is this. */
 export const OFF_ROAD_FIT = 0.15;
 /** The chance, from one fix to the next, of turning into a street that is not in the pack. */
 export const LEAVE_CHANCE = 0.01;
@@ -61,6 +65,8 @@ export const TURN_BACK_DEG = 140;
 export const TURN_BACK_M = 300;
 /** A road's number can be missing for this long, in a roundabout or a staggered crossing. */
 export const NUMBER_GAP_M = 250;
+/** Nobody turns into a side street this fast, so a car that leaves the map faster is on a rebuilt road. */
+export const TURNING_OFF_MPS = kmhToMps(60);
 
 // Which road a hazard is on
 
