@@ -31,12 +31,16 @@ function bezier(controls: LonLat[], share: number): LonLat[] {
   return bezier(closer, share);
 }
 
-/** A smooth line that passes exactly through each given place, so that roads can meet there. */
+/**
+ * A smooth line that passes exactly through each given place, so that roads can meet there. If it
+ * ends where it began, the seam is smooth too.
+ */
 export function curveThrough(...places: LonLat[]): LonLat[] {
+  const [beforeFirst, afterLast] = places[0] === places.at(-1) ? [places.at(-2), places[1]] : [];
   const knots = places.map((place, index) => {
-    const towards = (other: LonLat): LonLat => between(place, other, 1 / (distanceM(place, other) || 1));
-    const headingDeg = bearingDeg(towards(places[index - 1] ?? place), towards(places[index + 1] ?? place));
-    return { place, headingDeg };
+    const towards = (other = place): LonLat => between(place, other, 1 / (distanceM(place, other) || 1));
+    const [before, after] = [places[index - 1] ?? beforeFirst, places[index + 1] ?? afterLast];
+    return { place, headingDeg: bearingDeg(towards(before), towards(after)) };
   });
   const bends = pairs(knots).flatMap(([from, to]) => {
     const spanM = distanceM(from.place, to.place);

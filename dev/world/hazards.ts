@@ -19,11 +19,11 @@ const on = (
 // prettier-ignore
 export const HAZARDS = {
   ice: { id: 'invented-ice', type: 'slippery', text: 'Påhittad sträcka norr om Tallåsby', ...on(mainRoad, 1500, 3000) },
-  mainRoadCamera: { id: 'invented-north-camera', type: 'camera', text: 'Tallåsby norra', ...on(mainRoad, 1300) },
-  reindeer: { id: 'invented-reindeer', type: 'animal', text: 'Påhittat: renar på vägen.', ...on(mainRoad, 3700) },
+  mainRoadCamera: { id: 'invented-north-camera', type: 'camera', text: 'Tallåsby norra', ...on(mainRoad, 2700) },
+  reindeer: { id: 'invented-reindeer', type: 'animal', text: 'Påhittat: renar på vägen.', ...on(mainRoad, 4400) },
   lorry: { id: 'invented-lorry', type: 'accident', text: 'Påhittat: lastbil i mitträcket.', ...on(eastbound, 5000) },
   forestStation: { id: 'invented-forest-station', type: 'freezeRisk', text: 'Rimfrostmyren', ...on(forestRoad, 8000) },
-  deer: { id: 'invented-roe', type: 'animal', text: 'Påhittat: rådjur på vägen.', ...on(forestRoad, 18_000) },
+  deer: { id: 'invented-roe', type: 'animal', text: 'Påhittat: rådjur på vägen.', ...on(forestRoad, 16_000) },
 
   boar: { id: 'invented-boar', type: 'animal', text: 'Påhittat: vildsvin innanför viltstängslet.', ...on(sharedEastbound, 3900) },
   parallelAccident: { id: 'invented-ditch', type: 'accident', text: 'Påhittat: personbil i diket.', ...on(oldRoad, 1650) },

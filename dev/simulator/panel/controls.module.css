@@ -99,8 +99,9 @@
 }
 
 .segments label:has(:checked) {
-  background: var(--text);
-  color: var(--ground);
+  background: color-mix(in srgb, var(--surface), var(--link) 14%);
+  box-shadow: inset 0 0 0 1.5px var(--link);
+  color: var(--link);
 }
 
 .segments input {
