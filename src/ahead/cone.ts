@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
 import { angleBetweenDeg, bearingDeg, boxAround, distanceM, rulerAt, type LonLat } from '../geo/geometry.ts';
 import type { Hazard } from '../hazards/hazard.ts';
-import { bearingsNear } from './lines.ts';
+import { bearingsNear, crossingAngleDeg } from './lines.ts';
 import { oncePer } from './once-per.ts';
 import { piecesIn, type Stretch } from './outline.ts';
 import type { Sighting } from './outlook.ts';
@@ -41,8 +41,7 @@ const sightPoint = (hazard: Hazard, point: LonLat, car: Car): Sighting | null =>
 function isDrivingAlong(stretch: Stretch, { position, courseDeg }: Car): boolean {
   return piecesIn(stretch, boxAround(position, limits.ON_STRETCH_M))
     .flatMap((piece) => bearingsNear(piece, position, limits.ON_STRETCH_M))
-    .map((segmentDeg) => angleBetweenDeg(segmentDeg, courseDeg))
-    .some((angleDeg) => Math.min(angleDeg, 180 - angleDeg) <= limits.ALONG_STRETCH_DEG);
+    .some((segmentDeg) => crossingAngleDeg(segmentDeg, courseDeg) <= limits.ALONG_STRETCH_DEG);
 }
 
 /** Whether a point or a stretch lies ahead, judged by the car's course alone. */

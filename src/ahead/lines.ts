@@ -1,4 +1,4 @@
-import { bearingDeg, rulerAt, type Box, type LonLat } from '../geo/geometry.ts';
+import { angleBetweenDeg, bearingDeg, rulerAt, type Box, type LonLat } from '../geo/geometry.ts';
 
 export type Line = readonly LonLat[];
 
@@ -14,6 +14,10 @@ export function boxOf(lines: readonly Line[]): Box {
   }
   return box;
 }
+
+/** The angle at which two lines cross, 0 to 90, whichever way each is drawn. */
+export const crossingAngleDeg = (aDeg: number, bDeg: number): number =>
+  90 - Math.abs(90 - angleBetweenDeg(aDeg, bDeg));
 
 /** The bearing of each segment that passes within the radius. */
 export function bearingsNear(line: Line, position: LonLat, radiusM: number): number[] {

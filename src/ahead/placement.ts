@@ -1,7 +1,8 @@
-import { angleBetweenDeg } from '../geo/geometry.ts';
+import { union } from 'es-toolkit';
 import type { Hazard } from '../hazards/hazard.ts';
 import { concerns } from './cone.ts';
 import { carriesAny, type Foot } from './link.ts';
+import { crossingAngleDeg } from './lines.ts';
 import type { Probe } from './probes.ts';
 import type { RoadGraph } from './road-graph.ts';
 import * as limits from './thresholds.ts';
@@ -21,11 +22,8 @@ const within = (feet: Foot[], radiusM: number): Foot[] => feet.filter(({ awayM }
 /** The nearest, and those that the position cannot tell from it. */
 const closest = (feet: Foot[]): Foot[] => within(feet, nearestM(feet) + limits.POSITION_ERROR_M);
 
-function runsAlong({ run }: Probe, courseDeg: number): boolean {
-  if (!run) return true;
-  const angleDeg = angleBetweenDeg(run.courseDeg, courseDeg);
-  return Math.min(angleDeg, 180 - angleDeg) <= limits.BEARING_TOLERANCE_DEG;
-}
+const runsAlong = ({ run }: Probe, courseDeg: number): boolean =>
+  !run || crossingAngleDeg(run.courseDeg, courseDeg) <= limits.BEARING_TOLERANCE_DEG;
 
 /** Whether a foot is only the end of a link whose neighbour comes closer. */
 function fallsShort({ link, alongM, awayM }: Foot, feet: Foot[]): boolean {
@@ -38,13 +36,12 @@ function fallsShort({ link, alongM, awayM }: Foot, feet: Foot[]): boolean {
   );
 }
 
-/** Whether both feet are in one junction. Roads that cross on a flyover share no node. */
-function shareJunction({ link, alongM }: Foot, other: Foot): boolean {
-  const atStart = alongM < link.lengthM / 2;
-  const node = atStart ? link.fromNode : link.toNode;
-  return (
-    (atStart ? alongM : link.lengthM - alongM) <= limits.POSITION_ERROR_M &&
-    (other.link.fromNode === node || other.link.toNode === node)
+/** The links that run into the junction that a foot is in. Roads that cross on a flyover share none. */
+function intoJunction({ link, alongM }: Foot, around: Foot[]): Foot[] {
+  return around.filter(
+    ({ link: { toNode } }) =>
+      (toNode === link.fromNode && alongM <= limits.POSITION_ERROR_M) ||
+      (toNode === link.toNode && link.lengthM - alongM <= limits.POSITION_ERROR_M),
   );
 }
 
@@ -55,22 +52,26 @@ export function place(graph: RoadGraph, hazard: Hazard, probe: Probe): Placement
     limits.NAMED_ROAD_M,
     (courseDeg) => concerns(hazard, courseDeg) && runsAlong(probe, courseDeg),
   );
-  const { roadNumber } = hazard;
-  const named =
-    roadNumber === null ? [] : around.filter(({ link }) => link.edge.roadNumbers.includes(roadNumber));
-  const firm = nearestM(roadNumber === null ? around : named) <= limits.FIRMLY_PLACED_M;
-
+  const names = hazard.roadNumber === null ? [] : [hazard.roadNumber];
+  const named = around.filter(({ link }) => carriesAny(link, names));
+  const nameFits = nearestM(named) <= limits.FIRMLY_PLACED_M;
   // A road may have been renumbered, so a name that fits badly does not overrule the position.
-  const byPositionM = named.length === 0 ? limits.ROADSIDE_M : firm ? -1 : limits.POSITION_ERROR_M;
-  const anchors = [...closest(named), ...closest(within(around, byPositionM))];
+  const byPosition = nameFits
+    ? []
+    : closest(within(around, named.length > 0 ? limits.POSITION_ERROR_M : limits.ROADSIDE_M));
 
-  const isOtherCarriageway = (anchor: Foot, { link }: Foot): boolean =>
-    link.edge.oneWay &&
-    carriesAny(link, roadNumber && named.includes(anchor) ? [roadNumber] : anchor.link.edge.roadNumbers);
-  const blocksJunction = !probe.run && hazard.type !== 'camera';
-  const spreads = (anchor: Foot, foot: Foot): boolean =>
-    hazard.bearingDeg === null &&
-    (isOtherCarriageway(anchor, foot) || (blocksJunction && shareJunction(anchor, foot)));
-  const feet = around.filter((foot) => anchors.some((anchor) => anchor === foot || spreads(anchor, foot)));
-  return { feet: feet.filter((foot) => !fallsShort(foot, feet)), firm };
+  const bothWays = hazard.bearingDeg === null;
+  const roadNumbers = names.concat(byPosition.flatMap(({ link }) => link.edge.roadNumbers));
+  const carriageways = around.filter(
+    ({ link }) => bothWays && link.edge.oneWay && carriesAny(link, roadNumbers),
+  );
+  const onRoad = [...closest(named), ...byPosition, ...carriageways].filter(
+    (foot, _, all) => !fallsShort(foot, all),
+  );
+
+  const blocksJunction = bothWays && !probe.run && hazard.type !== 'camera';
+  return {
+    feet: union(onRoad, blocksJunction ? onRoad.flatMap((foot) => intoJunction(foot, around)) : []),
+    firm: nameFits || (names.length === 0 && nearestM(around) <= limits.FIRMLY_PLACED_M),
+  };
 }

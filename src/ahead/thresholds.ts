@@ -93,6 +93,8 @@ export const WORTH_FOLLOWING_CHANCE = 0.01;
 export const LAST_CALL_MS = 18 * SECOND_MS;
 /** Even a close hazard waits this long, since crossing a road looks like joining it for a moment. */
 export const SHORTEST_DOUBT_MS = 3 * SECOND_MS;
+/** Waiting for a fix that is further off than this would use up the last call's margin. */
+export const SPARSE_FIXES_MS = 6 * SECOND_MS;
 
 // Bridges
 

@@ -113,6 +113,15 @@ describe('poor positions still warn', () => {
     expect(Math.min(...car.warnings.map(({ distanceM }) => distanceM))).toBeGreaterThan(400);
   });
 
+  test.each([0, 120, 240, 360, 480])('one fix in 25 s, the first %i m along', async (firstM) => {
+    const car = await startCar(TRUE_MAP, ON_55.slice(0, 1));
+    for (let northM = firstM; northM < 2000; northM += 625) {
+      await car.drive(northwards(northM, northM + 30), 90);
+      await car.scene.wait(24);
+    }
+    expect(car.warnings.map(({ distanceM }) => distanceM > 400)).toEqual([true]);
+  });
+
   test.each([20, 50, 120])('a station %i m from the centre line', async (asideM) => {
     const car = await startCar(TRUE_MAP, [point('freezeRisk', [asideM, 2000])]);
     await car.drive(northwards(0, 1000));
