@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 import getPort from 'get-port';
 import { z } from 'zod';
+import { readBuildSettings } from '../src/build-settings.ts';
 import { runServer } from './run-server.ts';
 
 const EXPO_CLI = fileURLToPath(import.meta.resolve('expo/bin/cli'));
@@ -25,11 +26,12 @@ async function startFeedbackServer(): Promise<string> {
   const port = await getPort();
   const address = `http://127.0.0.1:${port}`;
   await runServer([FEEDBACK_SERVER], { HOST: '127.0.0.1', PORT: String(port) }, `${address}/health`);
-  return address;
+  return `${address}/feedback`;
 }
 
 async function start(): Promise<void> {
-  const { DATABASE_URL, TRAFIKVERKET_KEY = '', TRAFIKVERKET_URL = '' } = process.env;
+  const hasDatabase = Boolean(process.env.DATABASE_URL);
+  const { TRAFIKVERKET_KEY = '', TRAFIKVERKET_URL = '' } = readBuildSettings(process.env);
   const port = await choosePort();
   const address = `http://localhost:${port}`;
   const settings = {
@@ -38,8 +40,8 @@ async function start(): Promise<void> {
     EXPO_NO_TYPESCRIPT_SETUP: '1',
     BROWSER: 'none',
     EXPO_PUBLIC_TRAFIKVERKET_KEY: TRAFIKVERKET_KEY,
-    EXPO_PUBLIC_TRAFIKVERKET_URL: TRAFIKVERKET_URL,
-    EXPO_PUBLIC_FEEDBACK_SERVER: DATABASE_URL ? await startFeedbackServer() : '',
+    EXPO_PUBLIC_TRAFIKVERKET_URL: TRAFIKVERKET_KEY && TRAFIKVERKET_URL,
+    EXPO_PUBLIC_FEEDBACK_URL: hasDatabase ? await startFeedbackServer() : '',
   };
   const expo = [EXPO_CLI, 'start', '--web', '--localhost', '--port', String(port)];
   await runServer(expo, settings, `${address}/status`);
@@ -47,7 +49,7 @@ async function start(): Promise<void> {
   The simulator is ready: ${address}
 
   Road data  ${TRAFIKVERKET_KEY ? 'from Trafikverket' : 'invented (TRAFIKVERKET_KEY in .env gives real data)'}
-  Feedback   ${DATABASE_URL ? 'stored in PostgreSQL' : 'kept in memory (DATABASE_URL gives the real server)'}
+  Feedback   ${hasDatabase ? 'stored in PostgreSQL' : 'kept in memory (DATABASE_URL gives the real server)'}
 `);
 }
 

@@ -57,7 +57,8 @@ export class Car {
   }
 
   private standUntil(atMs: number): Fix[] {
-    return atMs - this.lastFixAtMs < SECOND_MS ? [] : [{ ...this.place, atMs, speedMps: 0, courseDeg: null }];
+    if (this.motion.get() === 'paused' || atMs - this.lastFixAtMs < SECOND_MS) return [];
+    return [{ ...this.place, atMs, speedMps: 0, courseDeg: null }];
   }
 
   private moveTo(elapsedMs: number): Fix[] {

@@ -3,10 +3,12 @@ import type { ReactNode } from 'react';
 import { useLive } from '../../src/screens/shell/services.ts';
 import { useSimulation } from './simulation.ts';
 
-export const clockText = (atMs: number, format = 'HH:mm:ss'): string =>
-  DateTime.fromMillis(atMs).toFormat(format);
+/** `format` is one of Luxon's. */
+export function Time({ atMs, format = 'HH:mm:ss' }: { atMs: number; format?: string }): ReactNode {
+  return <time dateTime={new Date(atMs).toISOString()}>{DateTime.fromMillis(atMs).toFormat(format)}</time>;
+}
 
-/** The simulated time, in one of Luxon's formats. */
+/** The simulated time. */
 export function Now({ format }: { format?: string }): ReactNode {
-  return useLive(useSimulation().moment, ({ nowMs }) => clockText(nowMs, format));
+  return <Time atMs={useLive(useSimulation().moment, ({ nowMs }) => nowMs)} format={format} />;
 }

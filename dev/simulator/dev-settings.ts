@@ -2,7 +2,7 @@
 export const devSettings = {
   trafikverketKey: process.env.EXPO_PUBLIC_TRAFIKVERKET_KEY || undefined,
   trafikverketUrl: process.env.EXPO_PUBLIC_TRAFIKVERKET_URL || undefined,
-  hasFeedbackServer: Boolean(process.env.EXPO_PUBLIC_FEEDBACK_SERVER),
+  hasFeedbackServer: Boolean(process.env.EXPO_PUBLIC_FEEDBACK_URL),
 };
 
 /** Real and invented road data each get an installation, so that neither is cached as the other. */

@@ -29,7 +29,10 @@ export class Driver {
   async play(): Promise<void> {
     const { car, services } = this;
     if (car.arrived) this.changeDrive(car.drive.get());
-    if (services.watch.status.get().state === 'off') await this.startWatch('manual');
+    const { state } = services.watch.status.get();
+    if (state === 'off') await this.startWatch('manual');
+    if (state === 'armed')
+      this.timeline.add({ kind: 'event', text: 'The armed watch waits for half a minute of driving.' });
     car.motion.set('driving');
   }
 

@@ -4,14 +4,15 @@ import { createHttpFeedbackSender } from '../../src/feedback/http-sender.ts';
 import type { HttpFetch } from '../../src/http.ts';
 import { createSources } from '../../src/sources/create-sources.ts';
 import type { RoadDataSource } from '../../src/sources/road-data-source.ts';
-import { LocalProviders } from '../providers/local-providers.ts';
+import { addressesAt, LocalProviders } from '../providers/local-providers.ts';
 import { BrowserNetwork } from '../stand-ins/browser-network.ts';
 import { MemoryFeedbackSender } from '../stand-ins/memory-feedback-sender.ts';
 import type { SimulatedPhone } from '../stand-ins/simulated-phone.ts';
 import { recordsOf, type StagedHazard } from '../world/staged-hazard.ts';
 import { devSettings } from './dev-settings.ts';
 
-const browserFetch: HttpFetch = (url, request) => fetch(url, request);
+const REFUSING = new LocalProviders();
+REFUSING.faults = { all: 'badKey' };
 
 /** The services that the app talks to. Its own adapters do the talking, so every request is the true one. */
 export class OutsideWorld {
@@ -35,19 +36,21 @@ export class OutsideWorld {
   private readonly roadData: HttpFetch = (url, request) => {
     const { providers } = this;
     // Trafikverket is the only provider that is asked by POST.
-    const toTrafikverket = request.method === 'POST';
-    const refused = toTrafikverket && this.keyRefused.get();
-    if (toTrafikverket && devSettings.trafikverketKey && !refused) return browserFetch(url, request);
-    providers.faults = refused ? { all: 'badKey' } : {};
+    if (request.method !== 'POST') return providers.fetch(url, request);
+    const { trafikverketUrl } = addressesAt(location.origin);
+    if (this.keyRefused.get()) return REFUSING.fetch(trafikverketUrl, request);
+    // Trafikverket's own address answers web pages. The dev server relays to any other.
+    if (devSettings.trafikverketKey)
+      return fetch(devSettings.trafikverketUrl ? '/trafikverket' : url, request);
     Object.assign(providers.records, recordsOf(this.hazards(), this.phone.clock.nowMs()));
-    return providers.fetch(url, request);
+    return providers.fetch(trafikverketUrl, request);
   };
 
   private createFeedbackSender(): FeedbackSender {
     if (devSettings.hasFeedbackServer) {
       return createHttpFeedbackSender({
         url: `${location.origin}/feedback`,
-        fetch: this.network.to(browserFetch),
+        fetch: this.network.to(fetch),
       });
     }
     const memory = new MemoryFeedbackSender();

@@ -19,4 +19,4 @@ export interface Drive {
 
 export const durationMsOf = ({ fixes }: Drive): number => fixes.at(-1)?.atMs ?? 0;
 
-export const lineOf = ({ fixes }: Drive): LonLat[] => fixes.map(({ position }) => position);
+export const lineOf = ({ fixes }: { fixes: Fix[] }): LonLat[] => fixes.map(({ position }) => position);

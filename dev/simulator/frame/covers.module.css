@@ -73,13 +73,13 @@
 }
 
 .lockScreen {
-  padding-top: min(26%, 24dvh);
   background: #0d1b2e;
   color: #fff;
   text-align: center;
 }
 
 .lockScreen > :first-child {
+  align-self: center;
   margin-top: auto;
 }
 

@@ -9,6 +9,7 @@ import styles from './covers.module.css';
 
 const METRES_PER_PX = 3;
 const RADIUS_M = 1500;
+const ROUTE_AHEAD_MS = 3 * MINUTE_MS;
 
 /** Stands for any navigation app that a driver keeps in front. */
 export function MapApp(): ReactNode {
@@ -16,11 +17,12 @@ export function MapApp(): ReactNode {
   const drive = useLive(car.drive);
   const place = useLive(moment, (now) => now.place);
   const [lon, lat] = cellOf(place.position);
-  const { sheet, roads, route } = useMemo(() => {
+  const { sheet, roads } = useMemo(() => {
     const sheet = new Sheet([lon, lat]);
     const roads = services.roads ? sheet.traceRoads(services.roads, RADIUS_M) : '';
-    return { sheet, roads, route: sheet.trace([lineOf(drive)]) };
-  }, [lon, lat, services, drive]);
+    return { sheet, roads };
+  }, [lon, lat, services]);
+  const fixes = drive.fixes.filter(({ atMs }) => atMs >= place.atMs && atMs < place.atMs + ROUTE_AHEAD_MS);
   const [x, y] = sheet.place(place.position);
   return (
     <section className={`${styles.cover} ${styles.mapApp}`} aria-label="Map app">
@@ -30,7 +32,7 @@ export function MapApp(): ReactNode {
             transform={`rotate(${-(place.courseDeg ?? 0)}) scale(${1 / METRES_PER_PX}) translate(${-x} ${-y})`}
           >
             <path className={styles.roads} d={roads} />
-            <path className={styles.route} d={route} />
+            <path className={styles.route} d={sheet.trace([lineOf({ fixes })])} />
           </g>
           <CarMarker transform="scale(1.6)" />
         </svg>

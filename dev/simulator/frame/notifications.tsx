@@ -16,7 +16,7 @@ export function Notification({ title, text }: { title?: string; text: string }):
       <Logo size={36} />
       <p>
         <b>{title ?? phoneTexts[language].appName}</b>
-        {text}
+        <span>{text}</span>
       </p>
     </div>
   );

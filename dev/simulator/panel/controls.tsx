@@ -30,7 +30,7 @@ export function Action({ icon, primary, children, ...button }: ActionProps): Rea
 
 interface ChoiceProps<Value> {
   label: string;
-  options: [value: Value, name: string][];
+  options: [value: NoInfer<Value>, name: string][];
   value: Value;
   onChange: (value: Value) => void;
 }

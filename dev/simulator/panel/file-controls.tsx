@@ -1,6 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
 import type { IconName } from '../../../src/screens/parts/icon.tsx';
-import { reinstall } from '../launch.ts';
 import { driveFile, packFile } from '../loaded-files.ts';
 import { useSimulation } from '../simulation.ts';
 import { Action, Hint } from './controls.tsx';
@@ -69,9 +68,6 @@ export function FileControls(): ReactNode {
       <p className={styles.fault} role="alert">
         {fault}
       </p>
-      <Action icon="restore" onClick={() => void reinstall()}>
-        Reset to a fresh install
-      </Action>
     </>
   );
 }

@@ -2,7 +2,7 @@
   box-sizing: border-box;
   flex: 0 1 1040px;
   min-width: 0;
-  padding: 20px clamp(16px, 2.5vw, 32px) 8px;
+  padding: 12px clamp(16px, 2.5vw, 32px) 8px;
   container-type: inline-size;
 }
 
@@ -14,9 +14,13 @@
 .panel header {
   display: flex;
   flex-wrap: wrap;
-  align-items: baseline;
-  gap: 0 16px;
+  align-items: center;
+  gap: 8px;
   padding-bottom: 12px;
+}
+
+.panel hgroup {
+  flex: 1 1 200px;
 }
 
 .panel h1 {
@@ -91,5 +95,9 @@
 @media (max-width: 799px) {
   .panel {
     flex: none;
+  }
+
+  .rotate {
+    display: none;
   }
 }

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { devSettings } from '../dev-settings.ts';
-import { Hint, Section } from './controls.tsx';
+import { reinstall } from '../launch.ts';
+import { useSimulation } from '../simulation.ts';
+import { Action, Hint, Section } from './controls.tsx';
 import { DriveControls } from './drive-controls.tsx';
 import { FileControls } from './file-controls.tsx';
 import styles from './panel.module.css';
@@ -10,17 +12,35 @@ import { RequestList } from './request-list.tsx';
 import { TimelineList } from './timeline-list.tsx';
 import { TroubleControls } from './trouble-controls.tsx';
 
-export function Panel(): ReactNode {
+/** Rotating reflows the panel, so its button sits in the corner that stays put. */
+function Header(): ReactNode {
+  const { landscape } = useSimulation().handset;
   return (
-    <aside className={styles.panel} aria-label="Simulator">
-      <header>
+    <header>
+      <hgroup>
         <h1>Simulator</h1>
         <Hint>
           {devSettings.trafikverketKey
-            ? 'The real app on a pretend phone, with Trafikverket’s real data. Load a drive on a real road to meet it.'
+            ? 'The real app on a pretend phone, with Trafikverket’s data. Load a drive on a real road to meet it.'
             : 'The real app on a pretend phone. Roads, places and hazards are invented.'}
         </Hint>
-      </header>
+      </hgroup>
+      <Action icon="restore" onClick={() => void reinstall()}>
+        Reset the app
+      </Action>
+      <span className={styles.rotate}>
+        <Action icon="screen-rotation" onClick={() => landscape.set((sideways) => !sideways)}>
+          Rotate
+        </Action>
+      </span>
+    </header>
+  );
+}
+
+export function Panel(): ReactNode {
+  return (
+    <aside className={styles.panel} aria-label="Simulator">
+      <Header />
       <div className={styles.columns}>
         <div>
           <Section title="Drive">

@@ -6,7 +6,7 @@ import { Action, Choice } from './controls.tsx';
 
 export function PhoneControls(): ReactNode {
   const { handset, driver } = useSimulation();
-  const { foreground, landscape, audioRoute, phone } = handset;
+  const { foreground, audioRoute, phone } = handset;
   const language = useLive(phone.language);
   const { siriPhrases, appName } = phoneTexts[language];
   const sayPhrase = (): void => {
@@ -25,15 +25,6 @@ export function PhoneControls(): ReactNode {
         ]}
         value={useLive(foreground)}
         onChange={(chosen) => foreground.set(chosen)}
-      />
-      <Choice
-        label="Held"
-        options={[
-          [false, 'Upright'],
-          [true, 'Sideways'],
-        ]}
-        value={useLive(landscape)}
-        onChange={(chosen) => landscape.set(chosen)}
       />
       <Choice
         label="Language"

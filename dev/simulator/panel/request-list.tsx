@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useLive } from '../../../src/screens/shell/services.ts';
 import type { OutgoingRequest } from '../../stand-ins/browser-network.ts';
-import { clockText } from '../clock-text.tsx';
+import { Time } from '../clock-text.tsx';
 import { devSettings } from '../dev-settings.ts';
 import { useSimulation } from '../simulation.ts';
 import { Hint } from './controls.tsx';
@@ -18,7 +18,7 @@ const Request = memo(function Request({ request }: { request: OutgoingRequest })
           <b>{subject}</b> {host}
         </span>
         <span>{outcome ?? '…'}</span>
-        <time>{clockText(atMs)}</time>
+        <Time atMs={atMs} />
       </summary>
       <pre>{`${method} ${url}\n\n${body}`.trim()}</pre>
     </details>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { HazardSign } from '../../../src/screens/parts/hazard-sign.tsx';
 import { useLive } from '../../../src/screens/shell/services.ts';
-import { clockText } from '../clock-text.tsx';
+import { Time } from '../clock-text.tsx';
 import { Glyph } from '../glyph.tsx';
 import { useSimulation } from '../simulation.ts';
 import type { TimelineEntry } from '../timeline.ts';
@@ -32,7 +32,7 @@ function Entry({ entry }: { entry: TimelineEntry }): ReactNode {
         {entry.text}
         {phrase && phrase.outcome !== 'done' && <small> {phrase.outcome ? 'cut off' : 'speaking'}</small>}
       </p>
-      <time>{clockText(entry.atMs)}</time>
+      <Time atMs={entry.atMs} />
     </div>
   );
 }

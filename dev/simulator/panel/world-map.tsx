@@ -4,6 +4,7 @@ import { Sheet } from '../../../src/screens/driving/map-geometry.ts';
 import { SIGNS } from '../../../src/screens/parts/hazard-sign.tsx';
 import { useLive } from '../../../src/screens/shell/services.ts';
 import { lineOf, type Drive } from '../../world/drive.ts';
+import type { StagedHazard } from '../../world/staged-hazard.ts';
 import { LAKES, RIVER } from '../../world/water.ts';
 import { CarMarker } from '../car-marker.tsx';
 import { useSimulation } from '../simulation.ts';
@@ -43,15 +44,25 @@ function viewOf(line: LonLat[]): View {
   return { sheet, metresPerUnit: Math.max(...fits, MIN_METRES_PER_UNIT) };
 }
 
-const moveTo = (position: LonLat, { sheet, metresPerUnit }: View): string =>
-  `translate(${sheet
-    .place(position)
-    .map((metres) => metres / metresPerUnit)
-    .join(' ')})`;
+function placeIn({ sheet, metresPerUnit }: View, position: LonLat): [x: number, y: number] {
+  const [eastM, southM] = sheet.place(position);
+  return [eastM / metresPerUnit, southM / metresPerUnit];
+}
+
+/** Stands on its place, and is left out if the picture's edge would cut it. */
+function Sign({ hazard, view }: { hazard: StagedHazard; view: View }): ReactNode {
+  const [x, y] = placeIn(view, hazard.line[0]);
+  if (Math.abs(x) > (WIDTH - SIGN) / 2 || Math.abs(y - SIGN / 2) > (HEIGHT - SIGN) / 2) return null;
+  return (
+    <g transform={`translate(${x - SIGN / 2} ${y - SIGN}) scale(${SIGN / 100})`}>{SIGNS[hazard.type]}</g>
+  );
+}
 
 function MovingCar({ view }: { view: View }): ReactNode {
   const { position, courseDeg } = useLive(useSimulation().moment, ({ place }) => place);
-  return <CarMarker transform={`${moveTo(position, view)} rotate(${courseDeg ?? 0})`} />;
+  return (
+    <CarMarker transform={`translate(${placeIn(view, position).join(' ')}) rotate(${courseDeg ?? 0})`} />
+  );
 }
 
 /** The whole drive from above, with every invented hazard, whether or not the app should speak it. */
@@ -85,10 +96,8 @@ export function WorldMap({ drive }: { drive: Drive }): ReactNode {
         <path className={styles.route} d={route} />
         <path className={styles.stretches} d={view.sheet.trace(stretches)} />
       </g>
-      {hazards.map(({ id, type, line }) => (
-        <g key={id} transform={moveTo(line[0], view)}>
-          <g transform={`scale(${SIGN / 100}) translate(-50 -104)`}>{SIGNS[type]}</g>
-        </g>
+      {hazards.map((hazard) => (
+        <Sign key={hazard.id} hazard={hazard} view={view} />
       ))}
       <MovingCar view={view} />
     </svg>
