@@ -97,6 +97,11 @@ class SimulatedBanner implements Banner {
     this.note.set(text);
     return Promise.resolve();
   }
+
+  clearNote(): Promise<void> {
+    this.note.set(null);
+    return Promise.resolve();
+  }
 }
 
 /** The phone that the simulator, replay and the tests share. It begins as after a fresh install. */

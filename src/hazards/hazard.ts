@@ -5,7 +5,7 @@ import type { Language } from '../i18n/language.ts';
 export const HAZARD_TYPES = ['accident', 'slippery', 'animal', 'freezeRisk', 'camera'] as const;
 export type HazardType = (typeof HAZARD_TYPES)[number];
 
-export type HazardSource = 'roadAuthority' | 'weather' | 'neighbourAgency';
+type HazardSource = 'roadAuthority' | 'weather' | 'neighbourAgency';
 
 /** GeoJSON: a point, a stretch of road, or an area. */
 export type HazardGeometry =

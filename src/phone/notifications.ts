@@ -79,6 +79,10 @@ export class Notifier implements Banner {
     return this.inTurn(() => post('notes', NOTE_ID, { body }));
   }
 
+  clearNote(): Promise<void> {
+    return this.dismiss(NOTE_ID);
+  }
+
   /** Replaces the alert that is waiting or showing. Null only withdraws it. */
   setInterruptionAlert(afterS: number | null): Promise<void> {
     return this.inTurn(async () => {

@@ -9,7 +9,7 @@ import {
   type QueryResult,
 } from 'kysely';
 
-export type SqliteValue = string | number | null;
+type SqliteValue = string | number | null;
 
 /** The part of expo-sqlite's database that the app uses. */
 export interface SqliteConnection {

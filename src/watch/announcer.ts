@@ -49,6 +49,8 @@ export class Announcer {
   tell(notice: Notice, { onlyInCar }: { onlyInCar: boolean }): void {
     this.event = { notice, onlyInCar, expiresAtMs: this.parts.time.steadyMs() + EVENT_NOTICE_LIFETIME_MS };
     this.queue.forgetFailures(notice);
+    this.banners.clearNote();
+    this.toldInaudible = null;
     this.voiceHealth.check();
   }
 
@@ -62,6 +64,7 @@ export class Announcer {
     this.event = null;
     this.queue.reset();
     this.banners.dismissDueBy(Infinity);
+    this.banners.clearNote();
   }
 
   step(steadyMs: number, trip: TripCandidates | null): void {
@@ -82,6 +85,7 @@ export class Announcer {
       this.banners.show(text);
       if (!device.inFront.get()) this.banners.leaveNote(text);
     }
+    if (!inaudible && this.toldInaudible) this.banners.clearNote();
     this.toldInaudible = inaudible;
   }
 

@@ -33,6 +33,10 @@ export class Banners {
     optional(this.device.banner.leaveNote(text));
   }
 
+  clearNote(): void {
+    optional(this.device.banner.clearNote());
+  }
+
   dismissDueBy(steadyMs: number): void {
     for (const { id, untilMs } of this.shown)
       if (untilMs <= steadyMs) optional(this.device.banner.dismiss(id));

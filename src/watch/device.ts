@@ -68,6 +68,7 @@ export interface Banner {
   dismiss(id: string): Promise<void>;
   /** Waits in the notification list without dropping down, in place of the previous note. */
   leaveNote(text: string): Promise<void>;
+  clearNote(): Promise<void>;
 }
 
 export interface PermissionState {

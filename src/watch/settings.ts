@@ -23,7 +23,5 @@ export const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
-
 export const wantsType = (settings: Settings, type: HazardType): boolean =>
   type === 'camera' ? settings.camerasOn : settings.enabledTypes.includes(type);

@@ -98,6 +98,8 @@ describe('starting', () => {
     expect(scene.phone.banner.note.get()).toBe(note);
     // Android could not start location again from the background.
     expect(scene.phone.location.modeHistory).not.toContain('off');
+    await scene.start();
+    expect(scene.phone.banner.note.get()).toBeNull();
   });
 });
 

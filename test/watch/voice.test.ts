@@ -85,6 +85,7 @@ it.each(['failed', 'timeout', 'noVoice', 'hang'])(
     scene.phone.voice.behaviour = 'done';
     await scene.driveTo(6000);
     expect((await scene.trips())[0].warnings.map(({ type }) => type)).toEqual(['animal']);
+    expect(scene.phone.banner.note.get()).toBeNull();
     expect(scene.status.problems).toEqual([]);
   },
 );
