@@ -22,6 +22,10 @@ const within = (feet: Foot[], radiusM: number): Foot[] => feet.filter(({ awayM }
 /** The nearest, and those that the position cannot tell from it. */
 const closest = (feet: Foot[]): Foot[] => within(feet, nearestM(feet) + limits.POSITION_ERROR_M);
 
+/** What stands by a ramp or a roundabout is there for the road that it serves. */
+const likeliest = (feet: Foot[]): Foot[] =>
+  union(closest(feet), closest(feet.filter(({ link }) => link.edge.kind === 'road')));
+
 const runsAlong = ({ run }: Probe, courseDeg: number): boolean =>
   !run || crossingAngleDeg(run.courseDeg, courseDeg) <= limits.BEARING_TOLERANCE_DEG;
 
@@ -58,7 +62,7 @@ export function place(graph: RoadGraph, hazard: Hazard, probe: Probe): Placement
   // A road may have been renumbered, so a name that fits badly does not overrule the position.
   const byPosition = nameFits
     ? []
-    : closest(within(around, named.length > 0 ? limits.POSITION_ERROR_M : limits.ROADSIDE_M));
+    : likeliest(within(around, named.length > 0 ? limits.POSITION_ERROR_M : limits.ROADSIDE_M));
 
   const bothWays = hazard.bearingDeg === null;
   const roadNumbers = names.concat(byPosition.flatMap(({ link }) => link.edge.roadNumbers));

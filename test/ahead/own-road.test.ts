@@ -230,6 +230,12 @@ describe('on a motorway', () => {
     expect(car.warnedOf).toEqual(['accident']);
   });
 
+  test('a station that stands by a ramp is heard on the motorway too', async () => {
+    const car = await startCar(MOTORWAY, [point('freezeRisk', [45, 2300])]);
+    await car.drive(northwards(0, 1000), 110);
+    expect(car.heard).toEqual(['Freezing risk in 1.5 kilometres.']);
+  });
+
   test('a hazard just after the merge is heard while still on the ramp', async () => {
     const car = await startCar(MOTORWAY, [
       point('accident', [0, 3100], on('E4')),
