@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '../screens/home/home-screen.tsx';
+export { FirstScreen as default } from '../screens/shell/first-screen.tsx';

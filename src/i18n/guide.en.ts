@@ -1,5 +1,3 @@
-import { backgroundLocationEn } from './problems.en.ts';
-
 /** The pages that explain the app. */
 export const guideEn = {
   onboarding: {
@@ -24,7 +22,8 @@ export const guideEn = {
         name: 'Location “Always”',
         purpose: 'Optional, for auto-start',
         title: 'Start without a tap?',
-        body: backgroundLocationEn,
+        // Google Play requires these facts before the phone asks for location in the background.
+        body: 'This app uses your location to notice that you are driving and start the watch, even when the app is closed or not in use. Your position stays on the phone.',
         allow: 'Allow “Always”',
       },
       notifications: {

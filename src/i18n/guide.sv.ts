@@ -1,5 +1,4 @@
 import { guideEn } from './guide.en.ts';
-import { backgroundLocationSv } from './problems.sv.ts';
 
 export const guideSv: typeof guideEn = {
   onboarding: {
@@ -24,7 +23,7 @@ export const guideSv: typeof guideEn = {
         name: 'Plats ”Alltid”',
         purpose: 'Valfritt, för autostart',
         title: 'Starta utan att trycka?',
-        body: backgroundLocationSv,
+        body: 'Appen använder din plats för att märka att du kör och starta bevakningen, även när appen är stängd eller inte används. Din position stannar i telefonen.',
         allow: 'Tillåt ”Alltid”',
       },
       notifications: {

@@ -1,7 +1,3 @@
-/** Google Play requires these facts before the phone asks for location in the background. */
-export const backgroundLocationEn =
-  'This app uses your location to notice that you are driving and start the watch, even when the app is closed or not in use. Your position stays on the phone.';
-
 export const problemsEn = {
   locationUnasked: {
     title: 'Location is needed',
@@ -85,7 +81,7 @@ export const problemsEn = {
   },
   whileUsing: {
     title: 'Location only “While using”',
-    body: `Start works, but auto-start needs “Always”. ${backgroundLocationEn}`,
+    body: 'Auto-start needs “Always”.',
   },
   notificationsUnasked: {
     title: 'Banners need notifications',
@@ -101,7 +97,7 @@ export const problemsEn = {
   },
   remedy: {
     allowLocation: 'Allow location',
-    allowAlways: 'Allow “Always”',
+    offerAlways: 'Change',
     allowNotifications: 'Allow notifications',
     appSettings: 'Open phone settings',
     locationSettings: 'Open location settings',

@@ -1,8 +1,5 @@
 import type { problemsEn } from './problems.en.ts';
 
-export const backgroundLocationSv =
-  'Appen använder din plats för att märka att du kör och starta bevakningen, även när appen är stängd eller inte används. Din position stannar i telefonen.';
-
 export const problemsSv: typeof problemsEn = {
   locationUnasked: {
     title: 'Appen behöver din plats',
@@ -80,7 +77,7 @@ export const problemsSv: typeof problemsEn = {
   },
   whileUsing: {
     title: 'Plats bara när appen används',
-    body: `Det går att starta för hand, men autostart kräver ”Alltid”. ${backgroundLocationSv}`,
+    body: 'Autostart kräver ”Alltid”.',
   },
   notificationsUnasked: {
     title: 'Notiser behöver tillåtas',
@@ -96,7 +93,7 @@ export const problemsSv: typeof problemsEn = {
   },
   remedy: {
     allowLocation: 'Tillåt plats',
-    allowAlways: 'Tillåt ”Alltid”',
+    offerAlways: 'Ändra',
     allowNotifications: 'Tillåt notiser',
     appSettings: 'Öppna telefonens inställningar',
     locationSettings: 'Öppna inställningar för plats',

@@ -97,7 +97,7 @@ export const screensEn = {
     voice: 'Voice',
     boost: 'Voice volume boost',
     boostDetail:
-      'Speaks at your full media volume instead of 70 % of it. It cannot go louder than the phone is set to.',
+      'Speaks at your full media volume instead of 70\u00A0% of it. It cannot go louder than the phone is set to.',
     testVoice: 'Test voice',
     testVoiceDetail: 'Hear how loud warnings will be',
     whileDriving: 'While driving',
@@ -173,7 +173,7 @@ export const screensEn = {
     correct: 'Correct',
     wrong: 'Wrong',
     unsent: 'Not sent',
-    sentAt: 'Sent · {{when}}',
+    sentAt: 'Sent: {{when}}',
     missed: 'Missed hazards',
     reportMissed: 'Something was missed',
     missedType: 'What was it?',

@@ -98,7 +98,7 @@ export const screensSv: typeof screensEn = {
     voice: 'Röst',
     boost: 'Högre röstvolym',
     boostDetail:
-      'Talar med hela din medievolym i stället för 70 % av den. Högre än telefonen är inställd på blir det inte.',
+      'Talar med hela din medievolym i stället för 70\u00A0% av den. Högre än telefonen är inställd på blir det inte.',
     testVoice: 'Testa rösten',
     testVoiceDetail: 'Hör hur högt varningarna låter',
     whileDriving: 'Under körning',
@@ -174,7 +174,7 @@ export const screensSv: typeof screensEn = {
     correct: 'Rätt',
     wrong: 'Fel',
     unsent: 'Inte skickat',
-    sentAt: 'Skickat · {{when}}',
+    sentAt: 'Skickat: {{when}}',
     missed: 'Missade faror',
     reportMissed: 'Något missades',
     missedType: 'Vad gällde det?',

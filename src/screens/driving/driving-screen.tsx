@@ -39,7 +39,7 @@ export function DrivingScreen(): ReactNode {
           <View style={styles.fill}>
             <TopBar />
             <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-              <NextHazard />
+              <NextHazard withText={map !== null} />
               {problems.map((problem) => (
                 <ProblemPlate key={problem} concern={problem} />
               ))}

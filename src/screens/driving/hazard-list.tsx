@@ -8,7 +8,7 @@ import { HazardSign } from '../parts/hazard-sign.tsx';
 import { Text } from '../parts/text.tsx';
 import { useLive, useServices } from '../shell/services.ts';
 import { SPACE } from '../theme/theme.ts';
-import { nextOf, useHazardsAhead, type HazardAhead } from './use-road.ts';
+import { surroundsCar, useHazardsAhead, type HazardAhead } from './use-road.ts';
 import { distanceParts } from './wording.ts';
 
 const HazardRow = memo(function HazardRow({
@@ -37,16 +37,12 @@ const HazardRow = memo(function HazardRow({
   );
 });
 
-/** Everything ahead in words or, under a map, only what the map and the large sign leave unsaid. */
+/** Everything ahead in words or, under a map, only the stretches and areas that the car is in. */
 export function HazardList({ underMap }: { underMap: boolean }): ReactNode {
   const language = useLive(useServices().device.language);
-  const hazards = useHazardsAhead();
-  const next = nextOf(hazards);
-  return hazards
-    .filter((ahead) =>
-      ahead === next ? providerText(ahead.hazard, language) !== '' : !underMap || ahead.roundedM === 0,
-    )
-    .map((ahead) => <HazardRow key={ahead.hazard.id} {...ahead} language={language} />);
+  return useHazardsAhead(underMap ? surroundsCar : undefined).map((ahead) => (
+    <HazardRow key={ahead.hazard.id} {...ahead} language={language} />
+  ));
 }
 
 const styles = StyleSheet.create({

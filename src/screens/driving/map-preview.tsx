@@ -2,7 +2,7 @@ import { identity } from 'es-toolkit';
 import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 import type { Hazard } from '../../hazards/hazard.ts';
 import type { RoadPack } from '../../roads/road-pack.ts';
 import type { RoadView } from '../../watch/watch.ts';
@@ -15,7 +15,8 @@ import { cameraOver, cellOf, Sheet } from './map-geometry.ts';
 import { useRoad } from './use-road.ts';
 
 const SIGN_DP = 36;
-const WIDTH_DP = { road: 2.5, roadAhead: 6, stretch: 12 };
+const SPOT_RADIUS_DP = 7;
+const WIDTH_DP = { road: 2.5, roadAhead: 5, stretch: 9 };
 const CAR = 'M0-14 11 12 0 6-11 12z';
 
 interface Layer {
@@ -45,15 +46,13 @@ const Extent = memo(function Extent({
   hazard: { geometry, type },
 }: Layer & { hazard: Hazard }) {
   const colour = NIGHT.hazard[type];
-  if (geometry.type === 'Point') return null;
+  if (geometry.type === 'Point') {
+    const [x, y] = sheet.place(geometry.coordinates);
+    return <Circle cx={x} cy={y} r={SPOT_RADIUS_DP * metresPerDp} fill={colour} />;
+  }
   if (geometry.type === 'MultiPolygon') {
     return (
-      <Path
-        d={sheet.trace(geometry.coordinates.flat())}
-        fill={colour}
-        fillOpacity={0.14}
-        fillRule="evenodd"
-      />
+      <Path d={sheet.trace(geometry.coordinates.flat())} fill={colour} fillOpacity={0.1} fillRule="evenodd" />
     );
   }
   return (
@@ -83,10 +82,10 @@ function Drawing({ roads, size, view }: { roads: RoadPack; size: Size; view: Roa
       <Svg width={size.width} height={size.height}>
         <G transform={transform} fill="none" strokeLinecap="round" strokeLinejoin="round">
           <Roads sheet={sheet} metresPerDp={metresPerDp} roads={roads} radiusM={radiusM} />
+          <Path d={roadAhead} stroke={NIGHT.text} strokeWidth={WIDTH_DP.roadAhead * metresPerDp} />
           {sightings.map(({ hazard }) => (
             <Extent key={hazard.id} sheet={sheet} metresPerDp={metresPerDp} hazard={hazard} />
           ))}
-          <Path d={roadAhead} stroke={NIGHT.text} strokeWidth={WIDTH_DP.roadAhead * metresPerDp} />
         </G>
         <Path
           d={CAR}
@@ -103,7 +102,14 @@ function Drawing({ roads, size, view }: { roads: RoadPack; size: Size; view: Roa
         .map(({ hazard, meetsAt }) => {
           const [translateX, translateY] = toScreen(sheet.place(meetsAt));
           return (
-            <View key={hazard.id} style={[styles.sign, { transform: [{ translateX }, { translateY }] }]}>
+            <View
+              key={hazard.id}
+              style={[
+                styles.sign,
+                hazard.type === 'camera' ? styles.onTheLeft : styles.onTheRight,
+                { transform: [{ translateX }, { translateY }] },
+              ]}
+            >
               <HazardSign type={hazard.type} size={SIGN_DP} />
             </View>
           );
@@ -147,6 +153,9 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: NIGHT.surface,
   },
-  sign: { position: 'absolute', left: -SIGN_DP / 2, top: -SIGN_DP / 2 },
+  sign: { position: 'absolute', top: -SIGN_DP / 2 },
+  // Signs stand beside the road, and cameras opposite the rest, so that a camera never hides a danger.
+  onTheLeft: { left: -SIGN_DP - SPOT_RADIUS_DP - SPACE.xs },
+  onTheRight: { left: SPOT_RADIUS_DP + SPACE.xs },
   credit: { position: 'absolute', right: SPACE.s, bottom: 0, fontSize: 11 },
 });

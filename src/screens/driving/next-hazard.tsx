@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { providerText } from '../../hazards/hazard.ts';
 import { hazardName } from '../../watch/phrases.ts';
 import type { WatchStatus } from '../../watch/watch.ts';
 import { HazardSign } from '../parts/hazard-sign.tsx';
 import { Icon } from '../parts/icon.tsx';
 import { Text } from '../parts/text.tsx';
 import { useLive, useServices, useStatus } from '../shell/services.ts';
-import { SPACE, usePalette } from '../theme/theme.ts';
-import { nextOf, useHazardsAhead, useRoad } from './use-road.ts';
+import { SPACE, TYPE, usePalette } from '../theme/theme.ts';
+import { nextOf, surroundsCar, useHazardsAhead, useRoad } from './use-road.ts';
 import { distanceParts } from './wording.ts';
 
 const SIGN_DP = 96;
@@ -48,7 +49,8 @@ function NothingAhead(): ReactNode {
   );
 }
 
-export function NextHazard(): ReactNode {
+/** `withText` adds the start of the provider's words, for when no list gives them in full. */
+export function NextHazard({ withText }: { withText: boolean }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const language = useLive(useServices().device.language);
@@ -68,15 +70,21 @@ export function NextHazard(): ReactNode {
       <Text kind="title" style={[styles.name, { color: palette.hazard[type] }]}>
         {hazardName(next.hazard, language)}
       </Text>
+      {withText && (
+        <Text kind="detail" tone="secondary" numberOfLines={2} style={[styles.name, styles.text]}>
+          {surroundsCar(next) ? '' : providerText(next.hazard, language)}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   // One height with or without a hazard, so that the map stays where the eye left it.
-  area: { minHeight: SIGN_DP + 40, justifyContent: 'center', gap: SPACE.s },
+  area: { minHeight: SIGN_DP + 58, justifyContent: 'center', gap: SPACE.xs },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.m },
   words: { flexShrink: 1 },
-  figure: { paddingTop: SPACE.s, fontVariant: ['tabular-nums'] },
+  figure: { fontVariant: ['tabular-nums'] },
+  text: { minHeight: TYPE.detail.lineHeight },
   name: { textAlign: 'center' },
 });

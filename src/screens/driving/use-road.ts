@@ -21,12 +21,18 @@ export interface HazardAhead {
 }
 
 /** Nearest first. Changes only when a hazard or a rounded distance does. */
-export const useHazardsAhead = (): HazardAhead[] =>
+export const useHazardsAhead = (wanted: (ahead: HazardAhead) => boolean = () => true): HazardAhead[] =>
   useRoad(
     (view) =>
-      view?.sightings.map(({ hazard, distanceM }) => ({ hazard, roundedM: roundedM(distanceM) })) ?? [],
+      view?.sightings
+        .map(({ hazard, distanceM }) => ({ hazard, roundedM: roundedM(distanceM) }))
+        .filter(wanted) ?? [],
   );
+
+/** The car is on the stretch or in the area. */
+export const surroundsCar = (ahead: HazardAhead): boolean =>
+  ahead.roundedM === 0 && ahead.hazard.geometry.type !== 'Point';
 
 /** A stretch that the car is already on can last for an hour, and must not hide what comes next. */
 export const nextOf = (hazards: HazardAhead[]): HazardAhead | undefined =>
-  hazards.find((ahead) => ahead.roundedM > 0 || ahead.hazard.geometry.type === 'Point') ?? hazards[0];
+  hazards.find((ahead) => !surroundsCar(ahead)) ?? hazards[0];

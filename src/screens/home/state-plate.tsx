@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   plate: { padding: SPACE.m, gap: SPACE.m },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   state: { flex: 1 },
-  check: { alignSelf: 'flex-start', maxWidth: '100%' },
+  check: { alignSelf: 'flex-start' },
 });

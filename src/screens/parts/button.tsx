@@ -62,6 +62,7 @@ export function IconButton({ label, ...props }: Action & { icon: IconName; mode?
 const styles = StyleSheet.create({
   button: {
     minHeight: TARGET_DP,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   dialog: { flexShrink: 1 },
   content: { padding: SPACE.m, paddingTop: SPACE.l, gap: SPACE.m },
   actions: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACE.s, padding: SPACE.m },
-  action: { flexGrow: 1, maxWidth: '100%' },
+  action: { flexGrow: 1 },
 });

@@ -33,5 +33,5 @@ export function EmptyState({
 const styles = StyleSheet.create({
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.l, padding: SPACE.xl },
   sign: { padding: SPACE.m },
-  text: { textAlign: 'center' },
+  text: { maxWidth: 280, textAlign: 'center' },
 });

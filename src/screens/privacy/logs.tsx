@@ -83,7 +83,7 @@ export function SkippedSection(): ReactNode {
         query={query}
         whenEmpty={t('privacy.noSkipped')}
         describe={({ source, atMs, reason }) => ({
-          title: `${source} · ${format.dayAndTime(atMs)}`,
+          title: `${source} • ${format.dayAndTime(atMs)}`,
           text: reason,
         })}
       />

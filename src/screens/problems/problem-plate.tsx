@@ -38,7 +38,7 @@ export function PermissionStrip({ concern }: { concern: Concern }): ReactNode {
   const { surface, sign } = usePalette();
   return (
     <View style={[styles.plate, styles.strip, { backgroundColor: surface, borderColor: sign.yellow }]}>
-      <View>
+      <View style={styles.words}>
         <Text kind="label">{t(`problems.${concern}.title`)}</Text>
         <Text kind="detail" tone="secondary">
           {t(`problems.${concern}.body`)}
@@ -51,7 +51,14 @@ export function PermissionStrip({ concern }: { concern: Concern }): ReactNode {
 
 const styles = StyleSheet.create({
   plate: { padding: SPACE.s + SPACE.xs, gap: SPACE.s },
-  strip: { borderWidth: SPACE.xs, borderRadius: CORNER_DP },
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    borderWidth: 3,
+    borderRadius: CORNER_DP,
+  },
+  words: { flexGrow: 1, flexBasis: '60%' },
   heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   title: { flex: 1 },
 });

@@ -2,6 +2,8 @@ import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../parts/button.tsx';
+import { Dialog } from '../parts/dialog.tsx';
+import { Text } from '../parts/text.tsx';
 import { useServices } from '../shell/services.ts';
 import { useOpening, useToast } from '../shell/toast.tsx';
 import type { Concern } from './concerns.ts';
@@ -27,7 +29,7 @@ const REMEDIES = {
   storageTooNew: 'update',
   storageFailed: 'appSettings',
   tripInterrupted: 'batterySettings',
-  whileUsing: 'allowAlways',
+  whileUsing: 'offerAlways',
   notificationsUnasked: 'allowNotifications',
   notificationsDenied: 'appSettings',
   nothingChosen: 'chooseWarnings',
@@ -45,11 +47,12 @@ export function RemedyButton({ concern }: { concern: Concern }): ReactNode {
   const follow = useOpening();
   // A phone asks for "Always" only once, and does not tell us when it has stopped asking.
   const [askedInVain, setAskedInVain] = useState(false);
+  const [offering, setOffering] = useState(false);
   const remedy = askedInVain ? 'appSettings' : REMEDIES[concern];
 
   const actions: Record<Remedy, () => void | Promise<void>> = {
     allowLocation: () => permissions.request('whileUsing'),
-    allowAlways: () => permissions.request('always').then(() => setAskedInVain(true)),
+    offerAlways: () => setOffering(true),
     allowNotifications: () => permissions.request('notifications'),
     appSettings: () => permissions.openSystemSettings('app'),
     locationSettings: () => permissions.openSystemSettings('location'),
@@ -67,5 +70,20 @@ export function RemedyButton({ concern }: { concern: Concern }): ReactNode {
   };
   const act = async (): Promise<void> => actions[remedy]();
 
-  return <Button mode="outlined" label={t(`problems.remedy.${remedy}`)} onPress={() => follow(act())} />;
+  return (
+    <>
+      <Button mode="outlined" label={t(`problems.remedy.${remedy}`)} onPress={() => follow(act())} />
+      {concern === 'whileUsing' && (
+        <Dialog
+          open={offering}
+          title={t('onboarding.permissions.always.title')}
+          confirmLabel={t('onboarding.permissions.always.allow')}
+          onConfirm={() => follow(permissions.request('always').then(() => setAskedInVain(true)))}
+          onClose={() => setOffering(false)}
+        >
+          <Text>{t('onboarding.permissions.always.body')}</Text>
+        </Dialog>
+      )}
+    </>
+  );
 }

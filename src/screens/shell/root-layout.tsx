@@ -5,7 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { translations } from '../../i18n/translations.ts';
 import { usePalette } from '../theme/theme.ts';
 import { Look } from './look.tsx';
-import { useLive, useServices, useSetting, useStatus } from './services.ts';
+import { useLive, useServices, useStatus } from './services.ts';
 import { StorageProvider } from './storage.tsx';
 import { ToastProvider } from './toast.tsx';
 
@@ -13,9 +13,6 @@ function Screens(): ReactNode {
   const router = useRouter();
   const palette = usePalette();
   const tripId = useStatus(({ trip }) => trip?.id);
-  const onTrip = tripId !== undefined;
-  // A running watch must always have its Stop button, so a trip comes before onboarding.
-  const onboarding = !useSetting('onboarded') && !onTrip;
 
   useEffect(() => {
     if (tripId) router.navigate('/driving');
@@ -23,14 +20,9 @@ function Screens(): ReactNode {
 
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.ground } }}>
-      <Stack.Protected guard={!onboarding} redirectTo="onboarding">
-        <Stack.Screen name="index" />
-      </Stack.Protected>
-      <Stack.Protected guard={onTrip}>
+      <Stack.Screen name="index" />
+      <Stack.Protected guard={tripId !== undefined}>
         <Stack.Screen name="driving" />
-      </Stack.Protected>
-      <Stack.Protected guard={onboarding} redirectTo="index">
-        <Stack.Screen name="onboarding" />
       </Stack.Protected>
     </Stack>
   );

@@ -1,3 +1,4 @@
+import type { TextStyle } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 import { DARK, LIGHT, NIGHT, type Palette } from './palette.ts';
 
@@ -13,13 +14,21 @@ export const FONT = {
   extraBold: 'Overpass_800ExtraBold',
 };
 
+/** Overpass sits high in its line, so it is lowered to centre on the icons beside it. */
+const lettering = (fontFamily: string, fontSize: number, lineHeight: number): TextStyle => ({
+  fontFamily,
+  fontSize,
+  lineHeight,
+  top: Math.round(fontSize / 12),
+});
+
 export const TYPE = {
-  distance: { fontFamily: FONT.extraBold, fontSize: 72, lineHeight: 84 },
-  display: { fontFamily: FONT.extraBold, fontSize: 32, lineHeight: 40 },
-  title: { fontFamily: FONT.extraBold, fontSize: 24, lineHeight: 30 },
-  label: { fontFamily: FONT.semiBold, fontSize: 17, lineHeight: 23 },
-  body: { fontFamily: FONT.regular, fontSize: 16, lineHeight: 23 },
-  detail: { fontFamily: FONT.regular, fontSize: 14, lineHeight: 20 },
+  distance: lettering(FONT.extraBold, 72, 84),
+  display: lettering(FONT.extraBold, 32, 40),
+  title: lettering(FONT.extraBold, 24, 30),
+  label: lettering(FONT.semiBold, 17, 23),
+  body: lettering(FONT.regular, 16, 23),
+  detail: lettering(FONT.regular, 14, 20),
 };
 
 interface Theme extends MD3Theme {

@@ -21,7 +21,7 @@ export function TripPlate({ trip }: { trip: TripDetail }): ReactNode {
     <Plate colour="blue" style={styles.plate}>
       <View>
         <Text kind="title">{format.day(trip.startedAtMs)}</Text>
-        <Text>{`${span} · ${t(`trip.startMode.${trip.startMode}`)}`}</Text>
+        <Text>{`${span} • ${t(`trip.startMode.${trip.startMode}`)}`}</Text>
       </View>
       <LaneLine />
       <View style={styles.figures}>

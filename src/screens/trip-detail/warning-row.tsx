@@ -55,7 +55,7 @@ export const WarningRow = memo(function WarningRow({
   answering: boolean;
 }) {
   const format = useFormat();
-  const detail = [format.time(warning.spokenAtMs), warning.providerText].filter(Boolean).join(' · ');
+  const detail = [format.time(warning.spokenAtMs), warning.providerText].filter(Boolean).join(' • ');
   return (
     <Row title={warning.text} detail={detail} left={<HazardSign type={warning.type} />}>
       {answering && <Answers warning={warning} />}

@@ -1,5 +1,5 @@
 import { useRouter } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
@@ -15,6 +15,8 @@ export const TripRow = memo(function TripRow(trip: TripSummary) {
   const router = useRouter();
   const format = useFormat();
   const deleteTrip = useDeleteTrip(trip.id);
+  // With a mouse, a swipe ends in a click, which must not open the trip.
+  const swiped = useRef(false);
   const title = format.dayAndTime(trip.startedAtMs);
   const row = {
     title,
@@ -22,8 +24,10 @@ export const TripRow = memo(function TripRow(trip: TripSummary) {
       format.tripDuration(trip),
       format.tripLength(trip.distanceKm),
       t('trips.warnings', { count: trip.warningCount }),
-    ].join(' · '),
-    onPress: () => router.navigate(`/trips/${trip.id}`),
+    ].join(' • '),
+    onPress() {
+      if (!swiped.current) router.navigate(`/trips/${trip.id}`);
+    },
   };
   if (trip.endedAtMs === null) return <ActionRow {...row} />;
 
@@ -38,7 +42,12 @@ export const TripRow = memo(function TripRow(trip: TripSummary) {
     />
   );
   return (
-    <Swipeable renderRightActions={renderDelete} overshootRight={false}>
+    <Swipeable
+      renderRightActions={renderDelete}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => (swiped.current = true)}
+      onSwipeableClose={() => (swiped.current = false)}
+    >
       <ActionRow
         {...row}
         accessibilityActions={[{ name: 'delete', label: t('trip.delete') }]}
