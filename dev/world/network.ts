@@ -7,7 +7,7 @@ import { linesOf, type Road } from './road.ts';
 
 // Distances along the motorway.
 const WEST_INTERCHANGE_M = 1500;
-export const FLYOVER_M = 8000;
+const FLYOVER_M = 8000;
 const VILLAGE_INTERCHANGE_M = 12_000;
 const EAST_INTERCHANGE_M = 22_500;
 const MOTORWAY_END_M = 24_500;

@@ -95,7 +95,7 @@ test('the voice phrase starts the watch in Swedish, and a warning waits for a ca
 }) => {
   await simulator.choose('Language', 'Swedish');
   await simulator.set('In a phone call', true);
-  await simulator.press(/Starta bevakningen i Vägvarnaren/);
+  await simulator.press('Say the voice phrase');
   await simulator.panel.getByText('90 km/h').waitFor();
   expect(await simulator.lines()).toEqual(['The watch was started by voice.']);
 

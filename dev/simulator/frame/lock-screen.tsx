@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { phoneTexts } from '../../../src/phone/texts.ts';
 import { useLive } from '../../../src/screens/shell/services.ts';
-import { Now } from '../clock-text.tsx';
+import { Now } from '../time.tsx';
 import { Glyph } from '../glyph.tsx';
 import { useSimulation } from '../simulation.ts';
 import styles from './covers.module.css';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useLive } from '../../../src/screens/shell/services.ts';
-import { Now } from '../clock-text.tsx';
+import { Now } from '../time.tsx';
 import { Glyph } from '../glyph.tsx';
 import { useSimulation } from '../simulation.ts';
 import styles from './frame.module.css';

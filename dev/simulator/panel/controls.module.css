@@ -38,15 +38,16 @@
   padding-top: 2px;
 }
 
-.action:hover:enabled {
+.action:hover {
   border-color: var(--secondary);
 }
 
-.action:active:enabled {
+.action:active {
   opacity: 0.8;
 }
 
-.action:disabled {
+.action[aria-disabled='true'] {
+  border-color: var(--hairline);
   opacity: 0.5;
   cursor: default;
 }

@@ -3,7 +3,7 @@ import { useLive } from '../../../src/screens/shell/services.ts';
 import { kmhToMps, MINUTE_MS } from '../../../src/units.ts';
 import { durationMsOf, type Drive } from '../../world/drive.ts';
 import { DRIVES } from '../../world/drives.ts';
-import { Now } from '../clock-text.tsx';
+import { Now } from '../time.tsx';
 import { devSettings } from '../dev-settings.ts';
 import { useSimulation } from '../simulation.ts';
 import { Action, Choice, Hint } from './controls.tsx';
@@ -52,7 +52,7 @@ export function DriveControls(): ReactNode {
         </Action>
         <Action
           icon="car-brake-parking"
-          disabled={motion === 'standing'}
+          aria-disabled={motion === 'standing'}
           onClick={() => car.motion.set('standing')}
         >
           Stand still

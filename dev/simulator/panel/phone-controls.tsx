@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { phoneTexts } from '../../../src/phone/texts.ts';
 import { useLive } from '../../../src/screens/shell/services.ts';
 import { useSimulation } from '../simulation.ts';
-import { Action, Choice } from './controls.tsx';
+import { Action, Choice, Hint } from './controls.tsx';
 
 export function PhoneControls(): ReactNode {
   const { handset, driver } = useSimulation();
@@ -46,8 +46,12 @@ export function PhoneControls(): ReactNode {
         onChange={(chosen) => audioRoute.set(chosen)}
       />
       <Action icon="microphone" onClick={sayPhrase}>
-        Say “<span lang={language}>{siriPhrases.full.replace('${applicationName}', appName)}</span>”
+        Say the voice phrase
       </Action>
+      <Hint>
+        The phrase is “<span lang={language}>{siriPhrases.full.replace('${applicationName}', appName)}</span>
+        ”.
+      </Hint>
     </>
   );
 }

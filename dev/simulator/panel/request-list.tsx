@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useLive } from '../../../src/screens/shell/services.ts';
 import type { OutgoingRequest } from '../../stand-ins/browser-network.ts';
-import { Time } from '../clock-text.tsx';
+import { Time } from '../time.tsx';
 import { devSettings } from '../dev-settings.ts';
 import { useSimulation } from '../simulation.ts';
 import { Hint } from './controls.tsx';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { HazardSign } from '../../../src/screens/parts/hazard-sign.tsx';
 import { useLive } from '../../../src/screens/shell/services.ts';
-import { Time } from '../clock-text.tsx';
+import { Time } from '../time.tsx';
 import { Glyph } from '../glyph.tsx';
 import { useSimulation } from '../simulation.ts';
 import type { TimelineEntry } from '../timeline.ts';
@@ -52,9 +52,7 @@ export function TimelineList(): ReactNode {
         aria-live={soundHint ? 'polite' : 'off'}
         tabIndex={0}
       >
-        {entries.length === 0 && (
-          <Hint>Nothing yet. The first warning comes a few seconds into the drive.</Hint>
-        )}
+        {entries.length === 0 && <Hint>Nothing yet. Press Play to drive off.</Hint>}
         {entries.map((entry) => (
           <Entry key={entry.number} entry={entry} />
         ))}
