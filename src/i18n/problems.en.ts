@@ -57,7 +57,7 @@ export const problemsEn = {
   },
   dataIncomplete: {
     title: 'Some road data is missing',
-    body: 'Accidents and road conditions are current, but cameras or another source are not.',
+    body: 'Accidents and road conditions are current, but cameras, weather stations or another source are not.',
   },
   voiceFallback: {
     title: 'Warnings are spoken in Swedish',

@@ -53,7 +53,7 @@ export const problemsSv: typeof problemsEn = {
   dataOutOfDate: { title: 'Inaktuell väginformation', body: 'Nya faror missas. Kontrollera din mobildata.' },
   dataIncomplete: {
     title: 'En del väginformation saknas',
-    body: 'Olyckor och väglag är aktuella, men kamerorna eller någon annan källa är det inte.',
+    body: 'Olyckor och väglag är aktuella, men kamerorna, väderstationerna eller någon annan källa är det inte.',
   },
   voiceFallback: {
     title: 'Varningarna läses upp på engelska',

@@ -25,6 +25,7 @@ export function DirectionSign({ onTrip }: { onTrip: boolean }): ReactNode {
         <TouchableRipple
           key={screen}
           role="button"
+          aria-label={t(`${screen}.title`)}
           onPress={() => router.navigate(`/${screen}`)}
           rippleColor={PAINT.ripple}
           style={index > 0 && styles.divided}

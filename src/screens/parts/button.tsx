@@ -33,6 +33,7 @@ export function Button({
   return (
     <TouchableRipple
       role="button"
+      aria-label={label}
       borderless
       style={[styles.button, looks[mode], props.disabled && styles.disabled, style]}
       {...props}

@@ -40,7 +40,11 @@ export function Page({
 }
 
 export function PageScroll({ children }: PropsWithChildren): ReactNode {
-  return <ScrollView contentContainerStyle={styles.scroll}>{children}</ScrollView>;
+  return (
+    <ScrollView tabIndex={0} contentContainerStyle={styles.scroll}>
+      {children}
+    </ScrollView>
+  );
 }
 
 /** Text, plates and buttons, set in from the edges. Rows run the full width and need none. */

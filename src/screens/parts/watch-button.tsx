@@ -29,7 +29,13 @@ function PlateButton({ colour, icon, label, onPress, disabled = false }: PlateBu
   return (
     <View pointerEvents={justShown ? 'none' : 'auto'} style={disabled && styles.disabled}>
       <Plate colour={disabled ? 'grey' : colour}>
-        <TouchableRipple role="button" disabled={disabled} onPress={onPress} rippleColor={PAINT.ripple}>
+        <TouchableRipple
+          role="button"
+          aria-label={label}
+          disabled={disabled}
+          onPress={onPress}
+          rippleColor={PAINT.ripple}
+        >
           <View style={styles.face}>
             <Icon name={icon} size={36} />
             <Text kind="display">{label}</Text>

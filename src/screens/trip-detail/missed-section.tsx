@@ -35,7 +35,13 @@ function TypePicker({
     <View role="radiogroup" aria-label={t('feedback.missedType')}>
       <Text kind="label">{t('feedback.missedType')}</Text>
       {HAZARD_TYPES.map((type) => (
-        <TouchableRipple key={type} role="radio" aria-checked={type === value} onPress={() => onChange(type)}>
+        <TouchableRipple
+          key={type}
+          role="radio"
+          aria-label={nameOf(type)}
+          aria-checked={type === value}
+          onPress={() => onChange(type)}
+        >
           <View style={styles.choice}>
             <HazardSign type={type} size={32} />
             <Text style={styles.name}>{nameOf(type)}</Text>
