@@ -36,7 +36,8 @@ export function DrivingScreen(): ReactNode {
       <Screen>
         {focused && <WhileInView />}
         <View style={[styles.fill, landscape && styles.sideBySide]}>
-          <View style={styles.fill}>
+          <View style={styles.readout}>
+            {' '}
             <TopBar />
             <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
               <NextHazard withText={map !== null} />
@@ -65,6 +66,8 @@ export function DrivingScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // The larger share in landscape, so that the distance fits on one line on the smallest phones.
+  readout: { flex: 1.5 },
   sideBySide: { flexDirection: 'row' },
   content: { flexGrow: 1, paddingHorizontal: SPACE.m, gap: SPACE.m },
   list: { gap: SPACE.m },

@@ -48,5 +48,5 @@ export function HazardList({ underMap }: { underMap: boolean }): ReactNode {
 const styles = StyleSheet.create({
   row: { gap: SPACE.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
 });

@@ -157,5 +157,5 @@ const styles = StyleSheet.create({
   // Signs stand beside the road, and cameras opposite the rest, so that a camera never hides a danger.
   onTheLeft: { left: -SIGN_DP - SPOT_RADIUS_DP - SPACE.xs },
   onTheRight: { left: SPOT_RADIUS_DP + SPACE.xs },
-  credit: { position: 'absolute', right: SPACE.s, bottom: 0, fontSize: 11 },
+  credit: { position: 'absolute', right: SPACE.s, top: 'auto', bottom: 0, fontSize: 11 },
 });

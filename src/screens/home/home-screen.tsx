@@ -28,10 +28,11 @@ export function HomeScreen(): ReactNode {
               {t('appName')}
             </Text>
           </View>
-          <StatePlate />
+          {/* First, so that a small phone shows a problem and its button without scrolling. */}
           {problems.map((problem) => (
             <ProblemPlate key={problem} concern={problem} />
           ))}
+          <StatePlate />
           <DirectionSign onTrip={onTrip} />
           {locationAccess === 'whileUsing' && <PermissionStrip concern="whileUsing" />}
           {bannerConcern && <PermissionStrip concern={bannerConcern} />}

@@ -46,7 +46,7 @@ export function Point({ icon, text }: { icon: IconName; text: string }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  picture: { flexGrow: 1, minHeight: 140, maxHeight: 340, marginHorizontal: SPACE.m, marginBottom: SPACE.s },
+  picture: { flexGrow: 1, minHeight: 128, maxHeight: 340, marginHorizontal: SPACE.m, marginBottom: SPACE.s },
   // The main action stays at the foot, so that a double tap never lands on a refusal.
   actions: { flexDirection: 'column-reverse', gap: SPACE.s },
   point: { flexDirection: 'row', gap: SPACE.m },
