@@ -22,6 +22,8 @@
   box-shadow:
     0 0 0 9px #08090a,
     0 0 0 11px #5b636b;
+  outline: 3px solid #08090a;
+  outline-offset: -1px;
   overflow: clip;
   isolation: isolate;
 }
