@@ -1,6 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
-import typescript from 'typescript-eslint';
+import { configs as typescript } from 'typescript-eslint';
 
 const TESTS = ['test/**', '**/*.test.{ts,tsx}'];
 const CORE = ['src/{geo,hazards,roads,ahead,watch,sources,storage,feedback,i18n}/**', 'src/services.ts'];
@@ -30,7 +30,7 @@ export default defineConfig(
   {
     files: ['**/*.{ts,tsx}'],
     ignores: TESTS,
-    extends: [typescript.configs.recommendedTypeChecked],
+    extends: [typescript.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

@@ -1,4 +1,4 @@
-import sax from 'sax';
+import { parser as xmlParser } from 'sax';
 import type { Fix } from '../../src/geo/fix.ts';
 import { badValue, parseIsoMs, toFix, type PointField, type PointText } from './drive-point.ts';
 
@@ -17,12 +17,11 @@ function readPoints(text: string): PointText[] {
   const pointsByElement = new Map<string, PointText[]>(['trkpt', 'rtept'].map((name) => [name, []]));
   let point: PointText | null = null;
   let field: PointField | undefined;
-  const parser = sax.parser(true, { trim: true });
+  const parser = xmlParser(true, { trim: true });
   parser.onerror = ({ message }) => {
     throw new Error(`line ${parser.line + 1}: broken XML: ${message.split('\n')[0]}`);
   };
-  parser.onopentag = (tag) => {
-    const { name, attributes } = tag as sax.Tag;
+  parser.onopentag = ({ name, attributes }) => {
     pointsByElement
       .get(localName(name))
       ?.push((point = { line: parser.line + 1, lat: attributes.lat, lon: attributes.lon }));

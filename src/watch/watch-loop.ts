@@ -65,7 +65,7 @@ class WatchLoop implements Watch {
     this.countNearby = createNearbyCounter({ ...parts, roadData });
     this.speaking = announcer.speaking;
     this.feeds = roadData.feeds;
-    this.status = createAtom(this.readStatus(this.readDataHealth(0), 0), { compare: dequal });
+    this.status = createAtom(this.readStatus(this.readDataHealth(0)), { compare: dequal });
   }
 
   async launch(): Promise<void> {
@@ -157,7 +157,7 @@ class WatchLoop implements Watch {
     lifecycle.activeTrip?.journey.judge(steadyMs);
     this.fetchWhatIsDue(steadyMs);
     const data = this.readDataHealth(steadyMs);
-    const status = this.readStatus(data, steadyMs);
+    const status = this.readStatus(data);
     this.status.set(status);
     if (lifecycle.advance(data, steadyMs)) return this.step();
 
@@ -207,7 +207,7 @@ class WatchLoop implements Watch {
     );
   }
 
-  private readStatus(data: DataHealth, steadyMs: number): WatchStatus {
+  private readStatus(data: DataHealth): WatchStatus {
     const { device, roadMapDamaged, storageFault } = this.parts;
     const { state, activeTrip, canStart } = this.lifecycle;
     const { voiceHealth } = this.announcer;
