@@ -22,8 +22,6 @@
   box-shadow:
     0 0 0 9px #08090a,
     0 0 0 11px #5b636b;
-  outline: 3px solid #08090a;
-  outline-offset: -1px;
   overflow: clip;
   isolation: isolate;
 }
@@ -63,8 +61,6 @@
   display: flex;
   height: 100%;
   isolation: isolate;
-  /* Cuts all layers as one, or a light ground shows around a dark screen's corners. */
-  clip-path: inset(0 round 46px);
 }
 
 .app[inert] {
@@ -127,10 +123,6 @@
     border-radius: 0;
     box-shadow: none;
     contain: size;
-  }
-
-  .app {
-    clip-path: none;
   }
 
   .screen::after,
