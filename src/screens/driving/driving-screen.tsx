@@ -37,7 +37,6 @@ export function DrivingScreen(): ReactNode {
         {focused && <WhileInView />}
         <View style={[styles.fill, landscape && styles.sideBySide]}>
           <View style={styles.readout}>
-            {' '}
             <TopBar />
             <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
               <NextHazard withText={map !== null} />
