@@ -1,5 +1,4 @@
 import { readFileSync, statSync } from 'node:fs';
-import { resolve } from 'node:path';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { SECOND_MS } from '../../src/units.ts';
 import { readDrive, refuseIfTooLarge } from '../drives/read-drive.ts';
@@ -9,11 +8,9 @@ import { timelineRow } from './replay-event.ts';
 import type { SavedReply } from './saved-replies.ts';
 
 function readFile<Content>(file: string, parse: (bytes: Uint8Array) => Content): Content {
-  // npm runs scripts from the project's root, but the user typed the path where they stood.
-  const path = resolve(process.env.INIT_CWD ?? '', file);
   try {
-    refuseIfTooLarge(statSync(path).size);
-    return parse(readFileSync(path));
+    refuseIfTooLarge(statSync(file).size);
+    return parse(readFileSync(file));
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException;
     throw new Error(`${file}: ${code === 'ENOENT' ? 'no such file' : message}`);
@@ -59,6 +56,9 @@ async function run(options: CommandLine): Promise<void> {
     );
   }
 }
+
+// A reader such as `head` has seen enough.
+process.stdout.on('error', ({ code }: NodeJS.ErrnoException) => process.exit(code === 'EPIPE' ? 0 : 1));
 
 try {
   await run(readCommandLine());
