@@ -41,7 +41,10 @@ export default defineConfig(
   {
     files: ['src/**', 'modules/**', 'index.tsx'],
     ignores: TESTS,
-    rules: forbidImports(standIns, migrator, node, push),
+    rules: {
+      ...forbidImports(standIns, migrator, node, push),
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'Hermes lacks it.' }],
+    },
   },
   {
     files: CORE,
