@@ -54,7 +54,7 @@ export const guideEn = {
     link: 'What is stored and what was sent',
     promise: 'Your position never leaves the phone',
     promiseBody:
-      'Road data is asked for by a box over 200 km across, rounded to half a degree. A request tells nothing more exact about where you are. As with any request, the receiver sees your internet address.',
+      'Road data is asked for by a box over 200 km across, rounded to half a degree. A request tells nothing more exact about where you are. Trafikverket also gets the app’s key and ids from its own earlier replies about that box. As with any request, the receiver sees your internet address.',
     stored: 'Stored on this phone',
     storedIntro:
       'A trip keeps its times, distance and warnings, but no route. Nothing goes to cloud backups.',

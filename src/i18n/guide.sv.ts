@@ -54,7 +54,7 @@ export const guideSv: typeof guideEn = {
     link: 'Vad som sparas och vad som har skickats',
     promise: 'Din position lämnar aldrig telefonen',
     promiseBody:
-      'Väginformation hämtas för en ruta som är över 20 mil bred, avrundad till halva grader. Ett anrop säger inget mer exakt om var du är. Som vid alla anrop ser mottagaren din internetadress.',
+      'Väginformation hämtas för en ruta som är över 20 mil bred, avrundad till halva grader. Ett anrop säger inget mer exakt om var du är. Trafikverket får också appens nyckel och id:n ur sina egna tidigare svar om rutan. Som vid alla anrop ser mottagaren din internetadress.',
     stored: 'Sparat i telefonen',
     storedIntro:
       'En resa sparar tider, sträcka och varningar, men ingen rutt. Inget säkerhetskopieras till molnet.',

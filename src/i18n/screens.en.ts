@@ -50,9 +50,10 @@ export const screensEn = {
     state: {
       off: 'Press Start, lock the phone and drive.',
       armed: 'The watch starts by itself when you begin to drive.',
-      watching: 'You can lock the phone. Hazards ahead are spoken.',
+      watching: 'The watch keeps running when you lock the phone.',
       pausedOffline: 'No new road data. Hazards that are already known are still spoken.',
     },
+    withoutLocation: 'No warnings without your location.',
     quiet: 'Road is quiet',
     hazards_one: '1 hazard within 50 km',
     hazards_other: '{{count}} hazards within 50 km',

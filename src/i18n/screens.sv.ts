@@ -51,9 +51,10 @@ export const screensSv: typeof screensEn = {
     state: {
       off: 'Tryck på Starta, lås telefonen och kör.',
       armed: 'Bevakningen startar av sig själv när du börjar köra.',
-      watching: 'Du kan låsa telefonen. Faror längre fram läses upp.',
+      watching: 'Bevakningen fortsätter när du låser telefonen.',
       pausedOffline: 'Ingen ny väginformation. Redan kända faror läses fortfarande upp.',
     },
+    withoutLocation: 'Inga varningar utan din plats.',
     quiet: 'Lugnt på vägen',
     hazards_one: '1 fara inom 50 km',
     hazards_other: '{{count}} faror inom 50 km',

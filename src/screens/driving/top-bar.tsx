@@ -10,6 +10,9 @@ import { useChangeSettings } from '../shell/storage.tsx';
 import { FONT, SPACE, usePalette } from '../theme/theme.ts';
 import { useRoad } from './use-road.ts';
 
+/** Like the phone's own bars, this one stays on one line whatever the text size. */
+const MAX_GROWTH = 1.2;
+
 function RoadShield(): ReactNode {
   const { t } = useTranslation();
   const number = useRoad((view) => view?.roadNumbers[0]);
@@ -17,7 +20,7 @@ function RoadShield(): ReactNode {
   return (
     <View accessible role="img" aria-label={t('driving.road', { number })}>
       <Plate colour={number.startsWith('E') ? 'green' : 'blue'}>
-        <Text kind="label" style={styles.number}>
+        <Text kind="label" maxFontSizeMultiplier={MAX_GROWTH} style={styles.number}>
           {number}
         </Text>
       </Plate>
@@ -41,8 +44,8 @@ export function TopBar(): ReactNode {
           kind="label"
           role="heading"
           aria-live="polite"
-          maxFontSizeMultiplier={1.5}
-          style={{ color: state === 'watching' ? palette.success : palette.sign.yellow }}
+          maxFontSizeMultiplier={MAX_GROWTH}
+          style={{ flexShrink: 1, color: state === 'watching' ? palette.success : palette.sign.yellow }}
         >
           {t(`watch.state.${state}`)}
         </Text>
@@ -66,6 +69,6 @@ export function TopBar(): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', padding: SPACE.xs },
-  state: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s },
+  state: { flex: 1, flexDirection: 'row', alignItems: 'center', columnGap: SPACE.s },
   number: { fontFamily: FONT.extraBold, paddingHorizontal: SPACE.s },
 });

@@ -36,7 +36,7 @@ export function StatePlate(): ReactNode {
           </Text>
           <Icon name={sign.icon} size={32} />
         </View>
-        <Text>{t(`home.state.${state}`)}</Text>
+        <Text>{t(status.canStart ? `home.state.${state}` : 'home.withoutLocation')}</Text>
       </View>
       <LaneLine />
       <View>

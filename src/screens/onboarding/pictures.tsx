@@ -79,7 +79,7 @@ const WINDING_ROAD = 'M-20 250C60 250 60 190 140 196S240 236 290 200 350 150 390
 export function CoveragePicture(): ReactNode {
   return (
     <Picture ground={WINTER.snow}>
-      <Spruces xs={[26, 58, 152, 183, 207, 334]} y={84} fill={WINTER.sky} />
+      <Spruces xs={[26, 58, 152, 183, 207, 334]} y={72} fill={WINTER.sky} />
       <Spruces xs={[96, 128, 262, 297, 327]} y={318} fill={WINTER.sky} />
       <Circle cx={70} cy={218} r={44} fill={PAINT.blue} opacity={0.2} />
       <Circle cx={290} cy={200} r={44} fill={PAINT.blue} opacity={0.2} />

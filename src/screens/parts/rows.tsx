@@ -129,7 +129,15 @@ export function SwitchRow({ value, onChange, disabled = false, ...row }: SwitchR
         <RowContent
           {...row}
           tone={disabled ? 'secondary' : 'text'}
-          right={<Switch aria-label={row.title} value={value} disabled={disabled} onValueChange={onChange} />}
+          right={
+            <Switch
+              aria-label={row.title}
+              value={value}
+              disabled={disabled}
+              onValueChange={onChange}
+              style={disabled && styles.disabled}
+            />
+          }
         />
       </TouchableRipple>
     </Strip>
@@ -141,5 +149,6 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.m, paddingVertical: SPACE.s + SPACE.xs, gap: SPACE.s },
   line: { minHeight: SPACE.xl, flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   note: { padding: SPACE.m },
+  disabled: { opacity: 0.5 },
   texts: { flex: 1 },
 });
