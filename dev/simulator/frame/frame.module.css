@@ -26,18 +26,6 @@
   isolation: isolate;
 }
 
-/* Covers the light fringe that clipping leaves in the corners. */
-.screen::before {
-  content: '';
-  position: absolute;
-  inset: 0;
-  z-index: 10;
-  border-radius: inherit;
-  outline: 3px solid #08090a;
-  outline-offset: -2px;
-  pointer-events: none;
-}
-
 /* The camera's cut-out. */
 .screen::after {
   content: '';
@@ -137,7 +125,6 @@
     contain: size;
   }
 
-  .screen::before,
   .screen::after,
   .systemBars {
     display: none;
