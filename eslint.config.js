@@ -24,6 +24,8 @@ const forbidImports = (...patterns) => ({ 'no-restricted-imports': ['error', { p
 
 const NO_CLOCK = 'Time arrives with fixes and ticks: JS timers freeze on a locked Android phone.';
 
+const PROPERTY_TEST = 'CallExpression[callee.object.name="fc"][callee.property.name="assert"]';
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'ios/', 'android/', '**/expo-env.d.ts']),
   expo,
@@ -77,5 +79,21 @@ export default defineConfig(
   {
     files: ['src/feedback/http-sender.ts'],
     rules: { 'no-restricted-globals': 'off', 'no-restricted-syntax': 'off' },
+  },
+  {
+    files: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `ExpressionStatement > ${PROPERTY_TEST}`,
+          message: 'Await it, or the test passes before it has run.',
+        },
+        {
+          selector: `${PROPERTY_TEST}:not(:has(Property[key.name="seed"]))`,
+          message: 'Give it a seed, so that a failure can be repeated.',
+        },
+      ],
+    },
   },
 );

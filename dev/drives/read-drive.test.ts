@@ -64,9 +64,9 @@ describe('a drive file as people save it', () => {
     expect(() => readDrive(new Uint8Array(100_000_001))).toThrow('limit of 100 MB');
   });
 
-  it('gives sound fixes or a one-line error however it is damaged', () => {
+  it('gives sound fixes or a one-line error however it is damaged', async () => {
     const damage = fc.array(fc.tuple(fc.nat(), fc.nat(255)), { maxLength: 6 });
-    fc.assert(
+    await fc.assert(
       fc.property(fc.constantFrom(CSV, SWEDISH, GPX), damage, fc.nat(700), (content, changes, length) => {
         const bytes = Buffer.from(content);
         for (const [index, value] of changes) bytes[index % bytes.length] = value;

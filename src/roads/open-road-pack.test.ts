@@ -16,16 +16,17 @@ const lattice = packFromLines(
 const middleOf = ({ box }) => [(box[0] + box[2]) / 2, (box[1] + box[3]) / 2];
 
 describe('a sound pack', () => {
-  test('gives every edge that touches a box, once, and none from elsewhere', () => {
+  test('gives every edge that touches a box, once, and none from elsewhere', async () => {
     const pack = openRoadPack(lattice);
     const all = pack.edgesIn(WORLD);
     const metres = fc.integer({ min: -2000, max: 50_000 });
-    fc.assert(
+    await fc.assert(
       fc.property(metres, metres, fc.integer({ min: 0, max: 6000 }), (east, north, radiusM) => {
         const [w, s, e, n] = boxAround(at(east, north), radiusM);
         const touching = all.filter(({ box }) => box[0] <= e && box[2] >= w && box[1] <= n && box[3] >= s);
         expect(pack.edgesIn([w, s, e, n])).toEqual(touching);
       }),
+      { seed: 1 },
     );
     expect(new Set(all.map((edge) => edge.id)).size).toBe(all.length);
   });
@@ -106,7 +107,7 @@ describe('a damaged pack', () => {
     expect(() => openRoadPack(lattice.with(4, 2))).toThrow('has format 2, and this app reads format 1');
   });
 
-  test('gives only true roads, and does not cover the places that it lost', () => {
+  test('gives only true roads, and does not cover the places that it lost', async () => {
     const damage = fc.oneof(
       pastHeader.map((length) => lattice.subarray(0, length)),
       fc.tuple(pastHeader, fc.nat(7)).map(([index, bit]) => flipped(index, bit)),
@@ -117,7 +118,7 @@ describe('a damaged pack', () => {
         .tuple(pastHeader, fc.nat(40), fc.array(fc.nat(255)))
         .map(([start, count, noise]) => Uint8Array.from([...lattice].toSpliced(start, count, ...noise))),
     );
-    fc.assert(
+    await fc.assert(
       fc.property(damage, (bytes) => {
         const pack = openRoadPack(bytes);
         const edges = pack.edgesIn(WORLD);
@@ -127,7 +128,7 @@ describe('a damaged pack', () => {
           [...sound.values()].filter((edge) => pack.covers(middleOf(edge)) !== kept.has(edge.id)),
         ).toEqual([]);
       }),
-      { numRuns: 300 },
+      { seed: 1, numRuns: 300 },
     );
   });
 

@@ -5,8 +5,8 @@ import { boxToAskAbout } from './privacy-box.ts';
 
 const inCell = fc.double({ min: 0, max: 0.4999, noNaN: true });
 
-it('gives everyone in a cell the same rounded box, and it covers 100 km', () => {
-  fc.assert(
+it('gives everyone in a cell the same rounded box, and it covers 100 km', async () => {
+  await fc.assert(
     fc.property(
       fc.integer({ min: -40, max: 64 }),
       fc.integer({ min: 70, max: 142 }),

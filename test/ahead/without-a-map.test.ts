@@ -82,18 +82,19 @@ describe('an area', () => {
     ]);
   });
 
-  test('of 14,000 corners is right wherever the car goes next', () => {
+  test('of 14,000 corners is right wherever the car goes next', async () => {
     const corners = range(14_000).map((i) => (i / 14_000) * 2 * Math.PI);
     const lookout = lookoutOver(
       area(corners.map((angle) => [9000.5 * Math.sin(angle), 9000.5 * Math.cos(angle)])),
     );
     const metres = fc.integer({ min: -100, max: 100 }).map((hundreds) => hundreds * 100);
-    fc.assert(
+    await fc.assert(
       fc.property(metres, metres, (eastM, northM) => {
         expect(distancesFrom(lookout, [eastM, northM])).toEqual(
           Math.hypot(eastM, northM) < 9000.5 ? [0] : [],
         );
       }),
+      { seed: 1 },
     );
   });
 });
@@ -120,10 +121,10 @@ test('a hazard is near when any part of it is', () => {
   ).toEqual(['animal', 'area', 'ice']);
 });
 
-test('each update replaces all that was known, however little it changes', () => {
+test('each update replaces all that was known, however little it changes', async () => {
   const lookout = lookoutOver();
   let hazards = range(100).map((i) => point('animal', [0, i * 10], { id: `${i}` }));
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(fc.nat(99)), fc.nat(99), (edited, withdrawn) => {
       hazards = hazards.map((hazard, i) => (edited.includes(i) ? { ...hazard } : hazard));
       const current = hazards.toSpliced(withdrawn, 1);
@@ -132,5 +133,6 @@ test('each update replaces all that was known, however little it changes', () =>
       expect(found).toHaveLength(current.length);
       expect(current.filter((hazard) => !found.includes(hazard))).toEqual([]);
     }),
+    { seed: 1 },
   );
 });

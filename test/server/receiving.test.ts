@@ -130,6 +130,7 @@ describe('refusing', () => {
       fc.asyncProperty(fc.string({ unit: anyCodeUnit }), anyDate, async (hazardId, spokenAt) => {
         expect([204, 400]).toContain(await statusOf(server, answer({ hazardId, spokenAt })));
       }),
+      { seed: 1 },
     );
   });
 });
